@@ -1,0 +1,33 @@
+/** Packages that ship untranspiled modules. */
+const MODULES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@sentry',
+  '@legendapp',
+  'lucide-react-native',
+  'd3-',
+  'internmap',
+  'nanoid',
+  '@noble',
+];
+
+function project(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform };
+  const babel = ['babel-jest', { presets: ['babel-preset-expo'], caller }];
+  return {
+    preset: `jest-expo/${platform}`,
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${MODULES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFiles: ['<rootDir>/test/native-modules.js'],
+  };
+}
+
+module.exports = { testTimeout: 180_000, projects: [project('ios'), project('android')] };

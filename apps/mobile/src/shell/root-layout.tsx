@@ -1,0 +1,31 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useMediaSync } from '@/media/use-media-sync';
+import { RecordsProvider } from '@/store/records-provider';
+import { useFontsSettled } from '@/ui/fonts';
+import { ToastHost } from '@/ui/toast';
+import { Themed } from './themed';
+
+export function RootLayout(): ReactNode {
+  const fontsSettled = useFontsSettled();
+  const mediaOpen = useMediaSync();
+  const ready = fontsSettled && mediaOpen;
+
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <Themed>
+        <RecordsProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+          <ToastHost />
+        </RecordsProvider>
+      </Themed>
+    </GestureHandlerRootView>
+  );
+}

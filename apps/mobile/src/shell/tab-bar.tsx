@@ -1,0 +1,87 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { RADIUS, WIDTH } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+const TABS = [
+  { name: 'index', label: 'Today', icon: Sun },
+  { name: 'plan', label: 'Plan', icon: CalendarDays },
+  { name: 'library', label: 'Library', icon: LayoutGrid },
+  { name: 'progress', label: 'Progress', icon: ChartLine },
+  { name: 'settings', label: 'Settings', icon: Settings },
+];
+
+/** Five labels cannot grow further and still share a small phone's width; the platforms' own bars stop too. */
+const MAX_LABEL_SCALE = 1.2;
+
+export function TabBar({
+  rail,
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps & { rail: boolean }): ReactNode {
+  const colors = useColors();
+
+  function open(name: string): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View
+      role="navigation"
+      style={[
+        rail ? styles.rail : styles.bar,
+        { backgroundColor: colors.canvas, borderColor: colors.line, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View role="tablist" aria-label="Sections" style={rail ? styles.railTabs : styles.barTabs}>
+        {TABS.map(({ name, label, icon }) => {
+          const selected = state.routes[state.index]?.name === name;
+          const ink = selected ? 'brand' : 'muted';
+          const highlight = { backgroundColor: selected ? colors.brandSoft : colors.canvas };
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => open(name)}
+              style={rail ? [styles.railTab, highlight] : styles.barTab}
+            >
+              <View style={!rail && [styles.pill, highlight]}>
+                <Icon glyph={icon} size={22} color={ink} />
+              </View>
+              <Text
+                variant={rail ? 'strong' : 'caption'}
+                color={ink}
+                maxFontSizeMultiplier={rail ? undefined : MAX_LABEL_SCALE}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  barTabs: { flexDirection: 'row' },
+  barTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  pill: { paddingHorizontal: 17, paddingVertical: 4, borderRadius: RADIUS.pill },
+  rail: { width: WIDTH.rail, paddingHorizontal: 16, paddingTop: 32, borderRightWidth: 1 },
+  railTabs: { gap: 4 },
+  railTab: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14, borderRadius: RADIUS.pill },
+});

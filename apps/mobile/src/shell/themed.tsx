@@ -1,0 +1,27 @@
+import { DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { SchemeContext, useSystemScheme, type Scheme } from '@/ui/theme';
+import { PALETTES } from '@/ui/tokens';
+
+/** The navigators paint this ground behind screens in transition. */
+function navigationTheme(scheme: Scheme): Theme {
+  const { canvas } = PALETTES[scheme].page;
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: canvas, card: canvas },
+  };
+}
+
+/** Follows the device's light or dark setting. */
+export function Themed({ children }: { children: ReactNode }): ReactNode {
+  const scheme = useSystemScheme();
+  const theme = useMemo(() => navigationTheme(scheme), [scheme]);
+  return (
+    <SchemeContext value={scheme}>
+      <StatusBar />
+      <ThemeProvider value={theme}>{children}</ThemeProvider>
+    </SchemeContext>
+  );
+}
