@@ -51,6 +51,7 @@ const PATTERNS = [
   'mobility',
   'static',
 ] as const;
+export type Pattern = (typeof PATTERNS)[number];
 
 /** What the rules know about a move. */
 export const moveFactsSchema = z.object({

@@ -1,4 +1,5 @@
 import type { Clip, Move, Part } from '../catalogue/move';
+import type { YogaPhase } from '../catalogue/script';
 import type { Equipment, Fit, Limit } from '../profile/fit';
 
 export interface Targets {
@@ -35,15 +36,23 @@ export interface Segment {
   startSec: number;
   durationSec: number;
   part: Part;
+  phase?: YogaPhase;
+  /** Counts the blocks of the cut from 0. */
+  block: number;
+  /** Counts its time slots from 0. A move, its two sides and the rest before it share one. */
+  slot: number;
   /** Counts from 1, within the segment's block. */
   round: number;
   rounds: number;
   /** The move she does or, in a rest, the one that comes next. */
   move: Move;
+  /** The rest in which she changes sides has `second` too. */
   side?: 'first' | 'second';
   /** Present when the move is counted: the segment plays exactly this many reps. */
   reps?: number;
   swap?: Swap;
+  /** What Easier would give her in place of this move, if it has an easier version that fits her. */
+  easier?: Move;
   shots: Shot[];
 }
 
