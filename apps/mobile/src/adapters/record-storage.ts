@@ -1,0 +1,1 @@
+export { mmkvStorage as recordStorage } from './mmkv-storage';

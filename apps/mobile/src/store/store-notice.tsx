@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { plural } from '@/ui/format';
+import { ErrorNote } from '@/ui/note';
+import { TopBanner } from '@/ui/top-banner';
+import { SAVE_FAILED } from './save-failed';
+import { useRecordStore } from './use-records';
+
+/** Tells her of a save that failed, or of records that could not be read. */
+export function StoreNotice(): ReactNode {
+  const store = useRecordStore();
+  const hasFailedSave = useStore(store.state, (state) => state.hasFailedSave);
+  const unreadableCount = useStore(store.state, (state) => state.unreadableCount);
+  if (!hasFailedSave && unreadableCount === 0) return null;
+
+  const unreadable = `I’ve kept aside ${plural(unreadableCount, 'saved record')} that I couldn’t read. Everything else is here.`;
+  return (
+    <TopBanner>
+      <ErrorNote
+        message={hasFailedSave ? SAVE_FAILED : unreadable}
+        action={{
+          label: 'Dismiss',
+          onPress: hasFailedSave ? store.dismissFailedSave : store.setUnreadableAside,
+        }}
+      />
+    </TopBanner>
+  );
+}

@@ -1,0 +1,85 @@
+import { schemaAt, type Entries } from '@coach/core/records/entries';
+import { RECORDS_VERSION } from '@coach/core/records/records';
+import type { KeyValueStorage } from '@/services/data';
+import { newId } from './new-id';
+import { writeAll, type Write } from './write-all';
+
+const VERSION = 'version';
+/** Written last by every change, so that another tab sees a change whole. */
+const REVISION = 'revision';
+const ASIDE = 'aside/';
+
+/** Her records as text in storage: parses what it reads and checks what it writes. */
+export class StoredEntries {
+  /** The text of each record as this copy of the app last saw it. */
+  private seen = new Map<string, string>();
+  private seenRevision: string | undefined | null = null;
+  private readonly unreadable = new Set<string>();
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  isFromNewerApp(): boolean {
+    return Number(this.storage.read(VERSION)) > RECORDS_VERSION;
+  }
+
+  hasNews(): boolean {
+    return this.storage.read(REVISION) !== this.seenRevision;
+  }
+
+  /** The records that could not be read and still lie under their own keys. */
+  unreadableKeys(): string[] {
+    return [...this.unreadable];
+  }
+
+  /** The entries that have changed since the last read or write: at first, all of them. */
+  readNews(): Entries {
+    const before = this.seen;
+    const news: Entries = new Map();
+    this.seenRevision = this.storage.read(REVISION);
+    this.seen = new Map();
+    for (const key of new Set([...before.keys(), ...this.storage.keys()])) {
+      const text = schemaAt(key) && this.storage.read(key);
+      if (text !== undefined) this.seen.set(key, text);
+      if (text !== before.get(key)) news.set(key, this.parse(key, text));
+    }
+    return news;
+  }
+
+  /** Writes all of the entries or throws. Gives those that made a difference, as they will be read back. */
+  write(entries: Entries): Entries {
+    const writes = Array.from(entries, ([key, record]): Write => {
+      return [key, record === null ? undefined : JSON.stringify(schemaAt(key)?.parse(record))];
+    }).filter(([key, text]) => text !== this.seen.get(key));
+    if (writes.length === 0) return new Map();
+
+    const copiesAside = writes
+      .filter(([key]) => this.unreadable.has(key))
+      .map(([key]): Write => [`${ASIDE}${key}/${newId()}`, this.seen.get(key)]);
+    // Removals come last: if the app dies halfway, she has a record too many and never one too few.
+    writeAll(this.storage, [
+      [VERSION, String(RECORDS_VERSION)],
+      ...copiesAside,
+      ...writes.filter(([, text]) => text !== undefined),
+      ...writes.filter(([, text]) => text === undefined),
+      [REVISION, newId()],
+    ]);
+
+    this.seenRevision = this.storage.read(REVISION);
+    for (const [key, text] of writes) {
+      if (text === undefined) this.seen.delete(key);
+      else this.seen.set(key, text);
+    }
+    return new Map(writes.map(([key, text]) => [key, this.parse(key, text)]));
+  }
+
+  private parse(key: string, text: string | undefined): unknown {
+    this.unreadable.delete(key);
+    if (text === undefined) return null;
+    try {
+      return schemaAt(key)?.parse(JSON.parse(text));
+    } catch {
+      this.unreadable.add(key);
+      return null;
+    }
+  }
+}
