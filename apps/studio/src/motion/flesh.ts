@@ -16,7 +16,7 @@ const pair = (bone: BoneName, [x, y, z]: Vec, radii: Vec): Mass[] => [
 
 /** Each is a few millimetres under the skin, because flesh and mat both give. */
 const MASSES: Record<RestingPart, Mass[]> = {
-  hips: pair('pelvis', [0.08, 0.005, -0.012], [0.088, 0.082, 0.094]),
+  hips: pair('pelvis', [0.08, -0.004, -0.012], [0.09, 0.092, 0.095]),
   chest: [
     { bone: 'chest', centre: [0, 0.04, 0.075], radii: [0.1, 0.06, 0.055] },
     { bone: 'chest', centre: [0, 0.07, 0], radii: [0.13, 0.14, 0.073] },

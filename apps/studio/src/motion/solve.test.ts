@@ -47,7 +47,10 @@ describe('resting', () => {
   test.each<[string, Pose]>([
     ['on her back', ON_BACK],
     ['face down', { ...LYING, pelvis: { pitch: 90 }, hands: { aim: 'out', elbow: 'up' } }],
-    ['on her side', { ...LYING, pelvis: { pitch: -90, twist: 90 }, feet: { flex: 45, bend: 90 } }],
+    [
+      'on her side',
+      { ...LYING, rests: ['hips', 'chest'], pelvis: { pitch: -90, twist: 90 }, feet: { flex: 45, bend: 90 } },
+    ],
     ['sitting', SITTING],
   ])('%s, her skin meets the mat', (_, pose) => {
     for (const part of pose.rests ?? []) {
