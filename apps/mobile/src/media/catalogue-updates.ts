@@ -1,0 +1,33 @@
+import type { CatalogueData } from '@coach/core/catalogue/catalogue';
+import { readCatalogueReply } from '@coach/core/playback/catalogue-reply';
+import type { MediaServices } from '@/services/media';
+import { catalogueStore, openChecked } from './catalogue';
+import { withDeadline } from './deadline';
+
+export const CACHE_PATH = 'catalogue/v1.json';
+const DEADLINE_MS = 30_000;
+
+interface Cached {
+  etag: string | null;
+  data: CatalogueData;
+}
+
+/** Rejects if the copy is damaged, which leaves the bundled one in service. */
+export async function openCachedCatalogue({ mediaFiles }: MediaServices): Promise<void> {
+  const text = await mediaFiles.readText(CACHE_PATH);
+  if (text === null) return;
+  const { etag, data } = JSON.parse(text) as Cached;
+  catalogueStore.setState({ newer: openChecked(data), origin: 'cached', etag });
+}
+
+/** Rejects on a bad reply before anything is replaced. */
+export async function updateCatalogue({ catalogueSource, mediaFiles }: MediaServices, stop: AbortSignal): Promise<void> {
+  const reply = await withDeadline(DEADLINE_MS, stop, (signal) => catalogueSource.fetch(catalogueStore.getState().etag, signal));
+  if (!reply) {
+    if (catalogueStore.getState().newer) catalogueStore.setState({ origin: 'updated' });
+    return;
+  }
+  catalogueStore.setState({ newer: readCatalogueReply(reply.json), origin: 'updated', etag: reply.etag });
+  // The reply is kept as it came, with any fields that only a later version of the app will read.
+  await mediaFiles.writeText(CACHE_PATH, `{"etag":${JSON.stringify(reply.etag)},"data":${reply.json}}`);
+}

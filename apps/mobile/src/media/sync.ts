@@ -1,0 +1,87 @@
+import { filmOf, filmsOf, type Download } from '@coach/core/playback/download-order';
+import { BadDownloadError, type MediaServices } from '@/services/media';
+import { getCatalogue, getCatalogueOrigin } from './catalogue';
+import { CACHE_PATH, openCachedCatalogue, updateCatalogue } from './catalogue-updates';
+import { withDeadline } from './deadline';
+import { downloadStore, noteGone, noteHeld, orderOf, problemOf, retryDownloads, type DownloadProblem } from './downloads';
+
+const FILES_AT_ONCE = 5;
+const BATCH_DEADLINE_MS = 120_000;
+
+const isHeld = (file: Download): boolean => downloadStore.getState().held.has(file.path);
+
+const knownFiles = (): Download[] => [...orderOf(getCatalogue()), ...filmsOf(getCatalogue().videos).map(filmOf)];
+
+/** Reads what the device holds. Whatever cannot be read counts as not there, and is fetched again. */
+export async function openMedia(services: MediaServices): Promise<void> {
+  const listFiles = async (): Promise<void> => downloadStore.setState({ held: new Set(await services.mediaFiles.open()) });
+  await Promise.allSettled([openCachedCatalogue(services), listFiles()]);
+}
+
+/** Returns the errors of the files that did not arrive. */
+async function downloadBatch(files: Download[], { mediaFiles, catalogueSource }: MediaServices, signal: AbortSignal): Promise<unknown[]> {
+  const results = await Promise.allSettled(
+    files.map((file) => mediaFiles.download({ ...file, url: catalogueSource.resolve(file.url) }, signal)),
+  );
+  noteHeld(files.filter((_, i) => results[i]?.status === 'fulfilled').map((file) => file.path));
+  return results.filter((result) => result.status === 'rejected').map((result): unknown => result.reason);
+}
+
+async function downloadMissing(services: MediaServices, stop: AbortSignal): Promise<DownloadProblem | null> {
+  const missing = orderOf(getCatalogue()).filter((file) => !isHeld(file));
+  for (let next = 0; next < missing.length && !stop.aborted; next += FILES_AT_ONCE) {
+    const batch = missing.slice(next, next + FILES_AT_ONCE);
+    const errors = await withDeadline(BATCH_DEADLINE_MS, stop, (signal) => downloadBatch(batch, services, signal));
+    // One bad file must not hold up those behind it.
+    const obstacle = errors.find((error) => !(error instanceof BadDownloadError));
+    if (obstacle) return problemOf(obstacle);
+  }
+  return missing.every(isHeld) ? null : 'network';
+}
+
+async function remove({ mediaFiles }: MediaServices, paths: string[]): Promise<void> {
+  if (paths.length === 0) return;
+  noteGone(paths);
+  await mediaFiles.remove(paths);
+}
+
+/** Only the server's word makes a file stale: an older copy of the catalogue may just not know of it. */
+async function prune(services: MediaServices): Promise<void> {
+  if (getCatalogueOrigin() !== 'updated') return;
+  const current = new Set([CACHE_PATH, ...knownFiles().map((file) => file.path)]);
+  await remove(services, [...downloadStore.getState().held].filter((path) => !current.has(path)));
+}
+
+async function attempt(services: MediaServices, stop: AbortSignal): Promise<void> {
+  const [update] = await Promise.allSettled([updateCatalogue(services, stop).then(() => prune(services))]);
+  const problem = await downloadMissing(services, stop);
+  if (stop.aborted) return;
+  const isComplete = update.status === 'fulfilled' && problem === null;
+  downloadStore.setState(({ failures }) => ({ problem, failures: isComplete ? 0 : failures + 1 }));
+}
+
+let running: { stop: AbortController; finished: Promise<void> } | null = null;
+
+/** Updates the catalogue, then fetches the files that the device lacks. One attempt runs at a time. */
+export function syncMedia(services: MediaServices): Promise<void> {
+  if (!running) {
+    const stop = new AbortController();
+    running = { stop, finished: attempt(services, stop.signal).finally(() => (running = null)) };
+  }
+  return running.finished;
+}
+
+export async function stopSync(): Promise<void> {
+  running?.stop.abort();
+  await running?.finished;
+}
+
+/** After a failed load. It checks every file, not just hers, so that what it fetches again says nothing of her. */
+export async function replaceDamagedFiles(services: MediaServices): Promise<void> {
+  const damaged: string[] = [];
+  for (const file of knownFiles().filter(isHeld)) {
+    if (!(await services.mediaFiles.isIntact(file))) damaged.push(file.path);
+  }
+  await remove(services, damaged);
+  retryDownloads();
+}

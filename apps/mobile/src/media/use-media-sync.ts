@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useServices, type Services } from '@/services/services';
+import { downloadStore } from './downloads';
+import { openMedia, stopSync, syncMedia } from './sync';
+
+const FIRST_RETRY_MS = 3000;
+const SLOWEST_RETRY_MS = 300_000;
+
+/** Syncs now and whenever it may help, until the returned function is called. */
+function keepInSync(services: Services): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function sync(): void {
+    clearTimeout(timer);
+    void syncMedia(services);
+  }
+
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && sync());
+  const stopWatchingNetwork = services.connectivity.subscribe(() => services.connectivity.isOnline() && sync());
+  const stopWatchingDownloads = downloadStore.subscribe(({ retries, failures }, before) => {
+    if (retries > before.retries) sync();
+    if (failures > before.failures) timer = setTimeout(sync, Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), SLOWEST_RETRY_MS));
+  });
+  sync();
+
+  return () => {
+    foreground.remove();
+    stopWatchingNetwork();
+    stopWatchingDownloads();
+    clearTimeout(timer);
+    void stopSync();
+  };
+}
+
+/** Keeps the catalogue, stills and clips up to date. True once what the device already holds has been read. */
+export function useMediaSync(): boolean {
+  const services = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+
+  useEffect(() => {
+    void openMedia(services).then(() => setIsOpen(true));
+  }, [services]);
+
+  useEffect(() => (isOpen ? keepInSync(services) : undefined), [isOpen, services]);
+
+  return isOpen;
+}

@@ -1,0 +1,23 @@
+import { clipPath } from '@coach/core/catalogue/move';
+import { isWorkout, type Video } from '@coach/core/catalogue/video';
+import { clipsOf } from '@coach/core/cut/clips';
+import { cut } from '@coach/core/cut/cut';
+import { downloadedShare, filmOf } from '@coach/core/playback/download-order';
+import type { Fit } from '@coach/core/profile/fit';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useCatalogue } from './catalogue';
+import { downloadStore, orderOf } from './downloads';
+
+/** Tells whether the device holds a film, or every clip of her cut of a workout. */
+export function usePlaysOffline(fit: Fit): (video: Video) => boolean {
+  const catalogue = useCatalogue();
+  const held = useStore(downloadStore, (state) => state.held);
+  return useMemo(() => {
+    const hasEveryClip = downloadedShare(orderOf(catalogue), held) === 1;
+    return (video) => {
+      if (!isWorkout(video)) return held.has(filmOf(video).path);
+      return hasEveryClip || clipsOf(cut(video, catalogue, { fit })).every((clip) => held.has(clipPath(clip)));
+    };
+  }, [catalogue, fit, held]);
+}

@@ -1,0 +1,61 @@
+import type { Timeline } from '@coach/core/cut/timeline';
+import type { Download } from '@coach/core/playback/download-order';
+
+export interface CatalogueCopy {
+  json: string;
+  etag: string | null;
+}
+
+export interface CatalogueSource {
+  /** The server's catalogue, unchecked, or null if it still has this ETag. */
+  fetch(etag: string | null, signal: AbortSignal): Promise<CatalogueCopy | null>;
+  /** Makes an address from the catalogue absolute. */
+  resolve(url: string): string;
+}
+
+/** The device has no room for a file. */
+export class StorageFullError extends Error {}
+
+/** The server answered, but not with the file that was asked for. Other files may still arrive. */
+export class BadDownloadError extends Error {}
+
+export interface StitchedFile {
+  uri: string;
+  release(): void;
+}
+
+/** The media kept on the device. A path is a folder and a name, as in `clips/<md5>.mp4`. */
+export interface MediaFiles {
+  /** Clears away what a killed app left behind, and lists the files. */
+  open(): Promise<string[]>;
+  /** The file appears at its path whole and checked, or not at all. */
+  download(file: Download, signal: AbortSignal, onProgress?: (fraction: number) => void): Promise<void>;
+  /** An address on the device that an image or a video player can open. */
+  uriOf(path: string): Promise<string>;
+  readText(path: string): Promise<string | null>;
+  writeText(path: string, text: string): Promise<void>;
+  /** Joins the timeline's clips, which must all be on the device, into one MP4. */
+  stitch(timeline: Timeline): Promise<StitchedFile>;
+  /** Whether the file is still there and would pass a download's check. */
+  isIntact(file: Download): Promise<boolean>;
+  remove(paths: string[]): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Voice {
+  /** Speaks after whatever is being said. */
+  say(text: string): void;
+  stop(): void;
+}
+
+export interface ScreenLock {
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake(): () => void;
+}
+
+export interface MediaServices {
+  catalogueSource: CatalogueSource;
+  mediaFiles: MediaFiles;
+  voice: Voice;
+  screenLock: ScreenLock;
+}
