@@ -1,0 +1,67 @@
+import { DAYS_IN_WEEK, daysBetween, type CalendarDate } from '../calendar/date';
+import type { Level } from '../catalogue/terms';
+import type { Fit } from '../profile/fit';
+import type { WorkoutLog } from '../records/log';
+import { steppedPace } from './adapt';
+import { capsOf } from './caps';
+import { openWeek, paceOf, shiftedLevel, tenthsOfWeek, withOpenPace } from './pace';
+import { TENTHS, type Offer, type Plan, type PlanDay, type Schedule } from './plan';
+import { repaced } from './refit';
+import type { Fitting } from './rules/brief';
+
+/** The first workout that she has missed since she last trained, if that was a week or more ago. */
+export function stoppedAt(
+  { days }: Schedule,
+  logs: readonly WorkoutLog[],
+  today: CalendarDate,
+): PlanDay | undefined {
+  const lastTrained = logs.reduce((last, { date }) => (date > last ? date : last), '');
+  const day = days.find(({ status, date }) => status === 'missed' && date > lastTrained);
+  return day && daysBetween(day.date, today) >= DAYS_IN_WEEK ? day : undefined;
+}
+
+/** The level above her own, once her factor has reached the top. */
+export function levelEarned(plan: Plan, fit: Fit): Level | undefined {
+  const next = shiftedLevel(plan.trainee.fitnessLevel, 1);
+  const isAtTop = tenthsOfWeek(plan, openWeek(plan), fit) === TENTHS.max;
+  return isAtTop && next !== plan.trainee.fitnessLevel ? next : undefined;
+}
+
+function hasHeldTwoWeeks(plan: Plan, fit: Fit): boolean {
+  const hasRoom = paceOf(plan).tenths < capsOf(fit).tenths;
+  return hasRoom && plan.paces.slice(-2).every(({ reason }) => reason === 'steady');
+}
+
+/** The one thing to ask her today. An offer that she turns down stays away for the rest of the week. */
+export function offerFor(
+  schedule: Schedule,
+  logs: readonly WorkoutLog[],
+  today: CalendarDate,
+  fit: Fit,
+): Offer | undefined {
+  const { plan } = schedule;
+  if (plan.status !== 'active') return undefined;
+  const { levelShift, declined = [] } = paceOf(plan);
+
+  const due: Offer[] = [];
+  if (stoppedAt(schedule, logs, today)) due.push('pick_up');
+  else if (levelEarned(plan, fit) && levelShift === 0) due.push('level_up');
+  else if (hasHeldTwoWeeks(plan, fit)) due.push('step_up');
+  return due.find((offer) => !declined.includes(offer));
+}
+
+export function withOfferDeclined({ plan, days }: Schedule, offer: Offer): Schedule {
+  const pace = paceOf(plan);
+  return { plan: withOpenPace(plan, { ...pace, declined: [...(pace.declined ?? []), offer] }), days };
+}
+
+/** Takes up the offer of a step or a level. */
+export function withRiseAccepted(
+  schedule: Schedule,
+  offer: Exclude<Offer, 'pick_up'>,
+  fitting: Fitting,
+): Schedule {
+  const stepped = steppedPace(schedule.plan, 'her_choice', fitting.fit);
+  const pace = offer === 'level_up' ? { ...stepped, levelShift: 1 } : stepped;
+  return repaced(schedule, withOpenPace(schedule.plan, pace), fitting);
+}
