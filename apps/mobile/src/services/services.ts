@@ -1,6 +1,8 @@
 import { createContext, use } from 'react';
+import type { AuthService, Vault } from './account';
 import type { Connectivity } from './connectivity';
 import type { DataServices } from './data';
+import type { InviteSharing, LiveChannel, LiveSessions } from './live';
 import type { MediaServices } from './media';
 import type { PlanGenerator } from './plan-generator';
 
@@ -8,6 +10,11 @@ import type { PlanGenerator } from './plan-generator';
 export interface Services extends DataServices, MediaServices {
   connectivity: Connectivity;
   planGenerator: PlanGenerator;
+  auth: AuthService;
+  vault: Vault;
+  liveSessions: LiveSessions;
+  liveChannel: LiveChannel;
+  inviteSharing: InviteSharing;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

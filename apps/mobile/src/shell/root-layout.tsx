@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AccountProvider } from '@/account/account-provider';
 import { useMediaSync } from '@/media/use-media-sync';
 import { RecordsProvider } from '@/store/records-provider';
 import { useFontsSettled } from '@/ui/fonts';
@@ -22,7 +23,9 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <Themed>
         <RecordsProvider>
-          <Stack screenOptions={{ headerShown: false }} />
+          <AccountProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+          </AccountProvider>
           <ToastHost />
         </RecordsProvider>
       </Themed>

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users-round';
+import type { ReactNode } from 'react';
+import { OnlineButton } from './online-button';
+
+interface Props {
+  label: string;
+  videoId?: string;
+  /** Goes straight to the lobby, without offering "I have a code". */
+  host?: boolean;
+}
+
+export function LiveButton({ label, videoId, host }: Props): ReactNode {
+  function open(): void {
+    if (host && videoId) router.push({ pathname: '/live/host/[videoId]', params: { videoId } });
+    else router.push({ pathname: '/live', params: videoId ? { video: videoId } : {} });
+  }
+  return <OnlineButton variant="secondary" icon={Users} label={label} onPress={open} />;
+}

@@ -1,0 +1,39 @@
+import { accountMessageSchema, roomMessageSchema } from '@coach/core/live/messages';
+import { ACCOUNT_SOCKET_PATH, finalCloseOf, roomPath, SOCKET_PROTOCOL } from '@coach/core/live/socket';
+import type { ZodType } from 'zod';
+import type { Connection, Listener, LiveChannel } from '@/services/live';
+
+function connect<Message>(
+  url: string,
+  secret: string,
+  schema: ZodType<Message>,
+  listener: Listener<Message>,
+): Connection {
+  const socket = new WebSocket(url, [SOCKET_PROTOCOL, secret]);
+  socket.onclose = ({ code }) => listener.onClose(finalCloseOf(code));
+  socket.onmessage = ({ data }) => {
+    // A newer server may say things that this app does not know.
+    const message = schema.safeParse(JSON.parse(String(data)));
+    if (message.success) listener.onMessage(message.data);
+  };
+  return {
+    send(message) {
+      if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify(message));
+    },
+    close() {
+      socket.onclose = null;
+      socket.onmessage = null;
+      socket.close();
+    },
+  };
+}
+
+export function socketLiveChannel(serverUrl: string): LiveChannel {
+  const origin = serverUrl.replace(/^http/, 'ws');
+  return {
+    openRoom: (sessionId, ticket, listener) =>
+      connect(origin + roomPath(sessionId), ticket, roomMessageSchema, listener),
+    openInbox: (token, listener) =>
+      connect(origin + ACCOUNT_SOCKET_PATH, token, accountMessageSchema, listener),
+  };
+}
