@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendar/date';
 import { withLog, type WorkoutLog } from '../records/log';
-import { dayOn, daysOfWeek } from './days';
+import { dayOn, daysOfWeek, weekStart } from './days';
 import type { PlanDay, Schedule } from './plan';
 import { withStatuses } from './statuses';
 
@@ -17,29 +17,22 @@ export interface DayMatch {
   ask: boolean;
 }
 
-/** The days that a workout on that date could count for: its own, then the earlier ones of its week. */
-function daysWithinReach(plans: readonly Schedule[], date: CalendarDate): Omit<DayMatch, 'ask'>[] {
-  const schedule = plans.filter((each) => each.plan.startDate <= date && dayOn(each, date)).at(-1);
-  const own = schedule && dayOn(schedule, date);
-  if (!own) return [];
-  const earlier = daysOfWeek(schedule, own.week).filter((day) => day.date < date);
-  return [own, ...earlier].filter((day) => day.videoId).map((day) => ({ schedule, day }));
-}
-
-/** The day that a video counts for when she starts it on that date, however she reached it. */
+/** The day that a video counts for when she starts it on that date: the date's own, or an earlier one of its week. */
 export function dayFor(
   plans: readonly Schedule[],
   videoId: string,
   date: CalendarDate,
   dayId?: string,
 ): DayMatch | undefined {
-  const open = daysWithinReach(plans, date).filter(({ day }) => day.status !== 'done');
-  const planned = open.filter(({ day }) => day.videoId === videoId);
-  const match = planned.find(({ day }) => day.id === dayId) ?? planned[0];
-  if (match) return { ...match, ask: false };
+  const schedule = plans.filter((each) => dayOn(each, date)).at(-1);
+  const own = schedule && dayOn(schedule, date);
+  if (!own) return undefined;
 
-  const own = open.find(({ day }) => day.date === date);
-  return own && { ...own, ask: true };
+  const earlier = daysOfWeek(schedule, own.week).filter((day) => day.date < date);
+  const planned = [own, ...earlier].filter((day) => day.videoId === videoId && day.status !== 'done');
+  const day = planned.find(({ id }) => id === dayId) ?? planned[0];
+  if (day) return { schedule, day, ask: false };
+  return own.videoId && own.status !== 'done' ? { schedule, day: own, ask: true } : undefined;
 }
 
 function withDaysUpdated(
@@ -59,7 +52,11 @@ export function withLogDeleted({ plans, logs }: Training, logId: string, today: 
 /** Saves a new or corrected log. It keeps its day while its date allows, and otherwise finds the one it fits. */
 export function withLogSaved(training: Training, log: WorkoutLog, today: CalendarDate): Training {
   const { plans, logs } = withLogDeleted(training, log.id, today);
-  const keepsItsDay = daysWithinReach(plans, log.date).some(({ day }) => day.id === log.planDayId);
+  const keepsItsDay = plans.some(({ plan, days }) =>
+    days.some(
+      (day) => day.id === log.planDayId && day.date <= log.date && log.date < weekStart(plan, day.week + 1),
+    ),
+  );
   const match = keepsItsDay ? undefined : dayFor(plans, log.videoId, log.date);
   const linked = keepsItsDay ? log : { ...log, planDayId: match?.ask === false ? match.day.id : undefined };
   return withDaysUpdated({ plans, logs: withLog(logs, linked) }, [linked.planDayId], today);

@@ -1,12 +1,14 @@
 import { DAYS_IN_WEEK, daysBetween, type CalendarDate } from '../calendar/date';
 import type { Level } from '../catalogue/terms';
 import type { Fit } from '../profile/fit';
+import { AGE, type Trainee } from '../profile/profile';
 import type { WorkoutLog } from '../records/log';
 import { steppedPace } from './adapt';
 import { capsOf } from './caps';
 import { openWeek, paceOf, shiftedLevel, tenthsOfWeek, withOpenPace } from './pace';
 import { TENTHS, type Offer, type Plan, type PlanDay, type Schedule } from './plan';
 import { repaced } from './refit';
+import { traineeOf } from './request';
 import type { Fitting } from './rules/brief';
 
 /** The first workout that she has missed since she last trained, if that was a week or more ago. */
@@ -64,4 +66,11 @@ export function withRiseAccepted(
   const stepped = steppedPace(schedule.plan, 'her_choice', fitting.fit);
   const pace = offer === 'level_up' ? { ...stepped, levelShift: 1 } : stepped;
   return repaced(schedule, withOpenPace(schedule.plan, pace), fitting);
+}
+
+/** Whether her profile now asks for another plan. A birthday matters only where the rules change with it. */
+export function isOutgrown(plan: Plan, profile: Trainee): boolean {
+  const answersOf = (trainee: Trainee): string =>
+    JSON.stringify({ ...traineeOf(trainee), age: [trainee.age >= AGE.adult, trainee.age >= AGE.senior] });
+  return plan.status === 'active' && answersOf(plan.trainee) !== answersOf(profile);
 }

@@ -1,5 +1,5 @@
 import { levelRank } from '../catalogue/terms';
-import { isWorkout } from '../catalogue/video';
+import { isWorkout, type Video } from '../catalogue/video';
 import { suitabilityOf } from '../cut/suitability';
 import type { Fit } from '../profile/fit';
 import { mapDays } from './days';
@@ -33,11 +33,13 @@ function mendingOf({ days }: Schedule, lineup: Lineup, brief: Brief): Mending {
   };
 }
 
-/** Her own choice stands, unless it is a film that cannot be cut for her limits. */
+/** A film cannot be cut, so one that does not suit her limits stays out of her plan even if she picks it. */
+export function isBarred(video: Video, { catalogue, fit }: Fitting): boolean {
+  return !isWorkout(video) && suitabilityOf(video, catalogue.moveById, fit).limits.length > 0;
+}
+
 function mustGo(day: PlanDay, workout: Candidate, brief: Brief): boolean {
-  if (!day.edited) return workoutFault(workout, day.week, brief) !== undefined;
-  const { video } = workout;
-  return !isWorkout(video) && suitabilityOf(video, brief.catalogue.moveById, brief.fit).limits.length > 0;
+  return day.edited ? isBarred(workout.video, brief) : workoutFault(workout, day.week, brief) !== undefined;
 }
 
 /**
@@ -54,6 +56,7 @@ export function refitted(schedule: Schedule, fitting: Fitting, { levelMoved = fa
   days.forEach((day, index) => {
     if (!day.videoId || day.status === 'done' || day.week < openWeek(plan)) return;
     const workout = lineup[index];
+    if (!workout && fitting.catalogueIsPartial) return;
     const isLeftBehind =
       levelMoved &&
       !day.edited &&
@@ -64,6 +67,8 @@ export function refitted(schedule: Schedule, fitting: Fitting, { levelMoved = fa
   });
 
   for (const week of WEEKS.slice(openWeek(plan) - 1)) {
+    const isUnknown = days.some((day, index) => day.week === week && day.videoId && !lineup[index]);
+    if (isUnknown) continue;
     const isFree = (day: PlanDay): boolean => day.week === week && day.status === 'pending' && !day.edited;
     const freeDays = days.flatMap((day, index) => (day.videoId && isFree(day) ? index : []));
     lineup = withWeekMended(lineup, week, freeDays, mending);

@@ -1,12 +1,13 @@
 import { localDate, type CalendarDate } from '../calendar/date';
 import type { WorkoutLog } from '../records/log';
 import { steppedPace, verdictOn } from './adapt';
-import { weekStart } from './days';
+import { currentSchedule, weekStart } from './days';
 import { openWeek } from './pace';
 import { PLAN_WEEKS, type Plan, type Schedule } from './plan';
 import { refitted, repaced } from './refit';
 import type { Fitting } from './rules/brief';
 import { withStatuses } from './statuses';
+import { retired } from './succession';
 
 /** Long enough to answer "How did it go?" the next morning, and no longer. */
 const HOLD_MS = 12 * 3_600_000;
@@ -45,4 +46,20 @@ export function settled(
     return settled(withWeekSettled(schedule, logs, fitting), logs, today, fitting);
   }
   return refitted(withStatuses(schedule, logs, today), fitting);
+}
+
+/** All her plans, up to date. A restored backup can bring a second active plan, and then the newer one stays. */
+export function plansSettled(
+  plans: readonly Schedule[],
+  logs: readonly WorkoutLog[],
+  today: CalendarDate,
+  fitting: Fitting,
+): Schedule[] {
+  const current = currentSchedule(plans);
+  return plans.map((schedule) => {
+    if (schedule === current) return settled(schedule, logs, today, fitting);
+    return current && schedule.plan.status === 'active'
+      ? retired(schedule, current.plan.startDate)
+      : schedule;
+  });
 }

@@ -11,7 +11,11 @@ import { weekAt } from './rules/candidate';
 
 /** A replaced plan keeps the days that had passed, for her streak and her completion rate. */
 export function retired({ plan, days }: Schedule, from: CalendarDate): Schedule {
-  return { plan: { ...plan, status: 'replaced' }, days: days.filter(({ date }) => date < from) };
+  const passed = days.filter(({ date }) => date < from);
+  return {
+    plan: { ...plan, status: 'replaced' },
+    days: passed.map((day) => (day.videoId && day.status === 'pending' ? { ...day, status: 'missed' } : day)),
+  };
 }
 
 /** Her factor carries over. It was earned at one level, so another level starts from 1.0. */

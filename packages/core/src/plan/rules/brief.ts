@@ -14,6 +14,8 @@ import { poolFor, type Needs } from './pool';
 export interface Fitting {
   catalogue: Catalogue;
   fit: Fit;
+  /** It is the copy that came with the app, so a video that it lacks may only be newer, not withdrawn. */
+  catalogueIsPartial?: boolean;
 }
 
 /** What a plan is held against. */

@@ -24,7 +24,7 @@ const AUDIENCES = new Map<string, Limit>([
 /** With this many to choose from, a week need not repeat one. */
 const AMPLE_CHOICE = 3;
 
-export function isMadeForOthers(video: Video, { limits }: Fit): boolean {
+function isMadeForOthers(video: Video, { limits }: Fit): boolean {
   const audiences = video.tags.flatMap((tag) => AUDIENCES.get(plainWords(tag)) ?? []);
   return audiences.length > 0 && !audiences.some((audience) => limits.includes(audience));
 }

@@ -7,7 +7,7 @@ import type { FaultKind } from './fault';
 /** All that the rules about a week's shape need to know of a workout. */
 export type Load = Pick<Candidate, 'category' | 'regions' | 'highImpact'>;
 
-export const MOST_DAYS: Record<Level, { strength: number; demanding: number; highImpact: number }> = {
+const MOST_DAYS: Record<Level, { strength: number; demanding: number; highImpact: number }> = {
   beginner: { strength: 3, demanding: 4, highImpact: 0 },
   intermediate: { strength: 4, demanding: 5, highImpact: 2 },
   advanced: { strength: 5, demanding: 5, highImpact: 3 },

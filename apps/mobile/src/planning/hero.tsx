@@ -1,0 +1,72 @@
+import type { Video } from '@coach/core/catalogue/video';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { VideoStill } from '@/media/stills';
+import { CategoryBadge } from '@/ui/badge';
+import { useLayout } from '@/ui/layout';
+import { Inline, Stack } from '@/ui/stack';
+import { Stage } from '@/ui/stage';
+import { Surface } from '@/ui/surface';
+import { Text } from '@/ui/text';
+import { RADIUS } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+interface Props {
+  /** The small line at the top of the stage. */
+  label: string;
+  title: string;
+  /** Joined into the line under the title. */
+  facts: (string | undefined)[];
+  video?: Video;
+  /** Stands on the stage when there is no video. */
+  picture?: ReactNode;
+  /** What pressing the stage does. */
+  link?: { label: string; onPress: () => void };
+  /** Beside the title. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A day at its largest: the coach on her stage, over what matters now. */
+export function Hero({ label, title, facts, video, picture, link, action, children }: Props): ReactNode {
+  const { size } = useLayout();
+  return (
+    <View style={styles.hero}>
+      <Stage>
+        <Inline wrap gap={8} justify="space-between" style={styles.labels}>
+          <Text variant="label">{label}</Text>
+          {video && <CategoryBadge category={video.category} />}
+        </Inline>
+        <View style={[styles.still, size !== 'phone' && styles.tallStill]}>
+          {picture ?? <VideoStill video={video} />}
+        </View>
+        {link && <Touchable role="link" aria-label={link.label} onPress={link.onPress} style={styles.link} />}
+      </Stage>
+      <Surface tone="deep" radius="none" gap={12}>
+        <Inline wrap gap={12}>
+          <Stack style={styles.titles}>
+            <Text variant="title" level={2}>
+              {title}
+            </Text>
+            <Text variant="small" color="muted">
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          </Stack>
+          {action !== undefined && <View style={styles.action}>{action}</View>}
+        </Inline>
+        {children}
+      </Surface>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { overflow: 'hidden', borderRadius: RADIUS.panel },
+  labels: { zIndex: 1, paddingHorizontal: 16, paddingTop: 16, pointerEvents: 'none' },
+  // A still has room to spare above the coach, which the labels share.
+  still: { height: 224, marginTop: -28 },
+  tallStill: { height: 340 },
+  link: { position: 'absolute', inset: 4, borderRadius: RADIUS.panel },
+  titles: { flexGrow: 100, flexShrink: 1, flexBasis: 160 },
+  action: { flexGrow: 1 },
+});

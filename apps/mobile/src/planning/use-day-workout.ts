@@ -1,0 +1,40 @@
+import { isWorkout, type Video } from '@coach/core/catalogue/video';
+import { cut } from '@coach/core/cut/cut';
+import { targetsOf } from '@coach/core/plan/pace';
+import type { Plan, PlanDay } from '@coach/core/plan/plan';
+import type { WorkoutLog } from '@coach/core/records/log';
+import { useMemo } from 'react';
+import { useRecords } from '@/store/use-records';
+import type { Adjustments } from './routes';
+import { useFitting } from './use-fitting';
+
+export interface DayWorkout {
+  title: string;
+  /** Missing once the video has been withdrawn. */
+  video?: Video;
+  /** The length of her cut or, on a done day, of what she did. */
+  durationSec?: number;
+  log?: WorkoutLog;
+}
+
+/** What a workout day shows. A done day shows the workout that counted for it, planned or not. */
+export function useDayWorkout(plan: Plan, day: PlanDay, { easier, shorter }: Adjustments = {}): DayWorkout {
+  const { catalogue, fit } = useFitting();
+  const log = useRecords(({ logs }) =>
+    day.status === 'done'
+      ? logs.find(({ planDayId, completed }) => completed && planDayId === day.id)
+      : undefined,
+  );
+
+  return useMemo(() => {
+    const video = catalogue.videoById.get(log?.videoId ?? day.videoId ?? '');
+    if (log) return { title: log.title, video, durationSec: log.durationSec, log };
+    if (!video) return { title: 'Workout not available' };
+
+    const targets = targetsOf(plan, day, fit);
+    const { durationSec } = isWorkout(video)
+      ? cut(video, catalogue, { fit, targets, easier, shorter })
+      : video;
+    return { title: video.title, video, durationSec };
+  }, [catalogue, fit, plan, day, log, easier, shorter]);
+}
