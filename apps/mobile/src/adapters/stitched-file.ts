@@ -1,6 +1,6 @@
 import { sizeOf, type Parts } from '@coach/core/stitch/boxes';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { StorageFullError, type StitchedFile } from '@/services/media';
+import { StorageFullError, type PlayableFile } from '@/services/media';
 
 /** Left free, so that her log can still be saved afterwards. */
 export const SPARE_BYTES = 10_000_000;
@@ -29,7 +29,7 @@ async function write(file: File, parts: Parts): Promise<void> {
 }
 
 /** Each cut gets a name of its own, because the player may still be reading the one before. */
-export async function writeStitchedFile(parts: Parts): Promise<StitchedFile> {
+export async function writeStitchedFile(parts: Parts): Promise<PlayableFile> {
   if (Paths.availableDiskSpace < sizeOf(parts) + SPARE_BYTES) throw new StorageFullError();
   const file = new File(folder(), `${++filesWritten}.mp4`);
   const release = (): void => {

@@ -19,9 +19,9 @@ export class StorageFullError extends Error {}
 /** The server answered, but not with the file that was asked for. Other files may still arrive. */
 export class BadDownloadError extends Error {}
 
-export interface StitchedFile {
+export interface PlayableFile {
   uri: string;
-  release(): void;
+  release: () => void;
 }
 
 /** The media kept on the device. A path is a folder and a name, as in `clips/<md5>.mp4`. */
@@ -35,7 +35,7 @@ export interface MediaFiles {
   readText(path: string): Promise<string | null>;
   writeText(path: string, text: string): Promise<void>;
   /** Joins the timeline's clips, which must all be on the device, into one MP4. */
-  stitch(timeline: Timeline): Promise<StitchedFile>;
+  stitch(timeline: Timeline): Promise<PlayableFile>;
   /** Whether the file is still there and would pass a download's check. */
   isIntact(file: Download): Promise<boolean>;
   remove(paths: string[]): Promise<void>;

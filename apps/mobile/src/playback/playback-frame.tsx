@@ -1,0 +1,36 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { useServices } from '@/services/services';
+import { useHardwareBack } from '@/ui/hardware-back';
+import { useLayout } from '@/ui/layout';
+import { PageTitle } from '@/ui/page-title';
+import { useShortcuts } from './shortcuts';
+import type { Playback } from './use-playback';
+import { useSpokenCues } from './use-spoken-cues';
+
+interface Props extends ViewProps {
+  playback: Playback;
+  onClose: () => void;
+  statusBar: 'light' | 'dark';
+}
+
+/** What every screen that plays a workout does: it speaks, stays awake, and is left only through `onClose`. */
+export function PlaybackFrame({ playback, onClose, statusBar, children, ...view }: Props): ReactNode {
+  const { screenLock } = useServices();
+  const { landscape } = useLayout();
+  useEffect(() => screenLock.keepAwake(), [screenLock]);
+  useSpokenCues(playback);
+  useHardwareBack(onClose);
+  useShortcuts({ Escape: onClose });
+
+  return (
+    <View role="main" onAccessibilityEscape={onClose} {...view}>
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <PageTitle title={playback.video.title} />
+      <StatusBar style={statusBar} hidden={landscape} />
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import { clamp, sumOf } from '@coach/core/numbers';
+import { chapterLengths } from '@coach/core/playback/chapters';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { formatCountdown } from '@/ui/format';
+import { ProgressBar } from '@/ui/progress-bar';
+import { useColors } from '@/ui/theme';
+import { TOUCH_TARGET } from '@/ui/tokens';
+import { useWholeSeconds, type Playback } from './use-playback';
+
+interface Props {
+  playback: Playback;
+  onSeek?: (positionSec: number) => void;
+}
+
+const SCREEN_READER_STEP_SEC = 30;
+
+/** The whole workout, a piece for each round. A tap or a drag seeks when she lets go. */
+export function SeekBar({ playback, onSeek }: Props): ReactNode {
+  const { timeline, durationSec } = playback;
+  const chapters = useMemo(
+    () => (timeline ? chapterLengths(timeline) : [durationSec]),
+    [timeline, durationSec],
+  );
+  const positionSec = useWholeSeconds(playback);
+  const [draggedSec, setDraggedSec] = useState<number | null>(null);
+  const frame = useRef({ left: 0, width: 1 });
+  const shownSec = draggedSec ?? positionSec;
+
+  function secondsAt({ nativeEvent }: GestureResponderEvent): number {
+    return clamp((nativeEvent.pageX - frame.current.left) / frame.current.width, 0, 1) * durationSec;
+  }
+
+  const slider: ViewProps | undefined = onSeek && {
+    role: 'slider',
+    tabIndex: 0,
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: ({ nativeEvent }) =>
+      onSeek(positionSec + SCREEN_READER_STEP_SEC * (nativeEvent.actionName === 'increment' ? 1 : -1)),
+    onLayout: ({ nativeEvent }) => (frame.current.width = nativeEvent.layout.width),
+    onStartShouldSetResponder: () => true,
+    onResponderGrant(event) {
+      frame.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
+      setDraggedSec(secondsAt(event));
+    },
+    onResponderMove: (event) => setDraggedSec(secondsAt(event)),
+    onResponderTerminate: () => setDraggedSec(null),
+    onResponderRelease(event) {
+      setDraggedSec(null);
+      onSeek(secondsAt(event));
+    },
+  };
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Workout progress"
+      aria-valuemin={0}
+      aria-valuemax={durationSec}
+      aria-valuenow={positionSec}
+      aria-valuetext={`${formatCountdown(positionSec)} of ${formatCountdown(durationSec)}`}
+      style={[styles.target, { outlineColor: useColors().brand }]}
+      {...slider}
+    >
+      <View style={styles.chapters}>
+        {chapters.map((lengthSec, index) => (
+          <View key={index} style={{ flex: lengthSec }}>
+            <ProgressBar value={(shownSec - sumOf(chapters.slice(0, index), (sec) => sec)) / lengthSec} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { height: TOUCH_TARGET, justifyContent: 'center' },
+  // Touches must land on the bar itself, since their place is measured within whatever they land on.
+  chapters: { flexDirection: 'row', gap: 3, pointerEvents: 'none' },
+});
