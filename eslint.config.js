@@ -75,5 +75,7 @@ export default defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['apps/mobile/test/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
 ]);

@@ -1,9 +1,9 @@
-import { apiErrorSchema } from '@coach/core/api-error';
+import { apiErrorSchema, type ApiErrorBody } from '@coach/core/api-error';
 import { ServerError } from '@/services/server-error';
 
 const TIMEOUT_MS = 15_000;
 
-export interface Call {
+interface Call {
   method?: 'GET' | 'POST' | 'DELETE';
   body?: object;
   token?: string;
@@ -11,12 +11,10 @@ export interface Call {
   signal?: AbortSignal;
 }
 
-const unreachable = (): ServerError => new ServerError('unreachable', 'The server did not answer');
-
 async function exchange(
   url: string,
   { method = 'GET', body, token, signal }: Call,
-): Promise<{ ok: boolean; answer: unknown }> {
+): Promise<[Response, string]> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
   try {
@@ -29,9 +27,9 @@ async function exchange(
       body: body && JSON.stringify(body),
       signal: signal ?? timeout.signal,
     });
-    return { ok: response.ok, answer: response.status === 204 ? undefined : await response.json() };
+    return [response, await response.text()];
   } catch {
-    throw unreachable();
+    throw new ServerError('unreachable', 'The server did not answer');
   } finally {
     clearTimeout(timer);
   }
@@ -39,8 +37,17 @@ async function exchange(
 
 /** Resolves with our server's JSON answer, unchecked. Rejects with a ServerError. */
 export async function callServer(url: string, call: Call = {}): Promise<unknown> {
-  const { ok, answer } = await exchange(url, call);
-  if (ok) return answer;
-  const { data: refusal } = apiErrorSchema.safeParse(answer);
-  throw refusal ? new ServerError(refusal.error, refusal.message) : unreachable();
+  const [response, text] = await exchange(url, call);
+  if (response.status === 204) return undefined;
+
+  let refusal: ApiErrorBody;
+  try {
+    const answer: unknown = JSON.parse(text);
+    if (response.ok) return answer;
+    refusal = apiErrorSchema.parse(answer);
+  } catch {
+    // An error page that is not ours comes from something between us and the server.
+    throw new ServerError(response.ok ? 'malformed' : 'unreachable', 'The answer could not be read');
+  }
+  throw new ServerError(refusal.error, refusal.message);
 }

@@ -1,11 +1,8 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { usePlanKeeper } from '@/planning/use-plan-keeper';
-import { useReminderSync } from '@/reminding/use-reminder-sync';
+import { ReminderKeeper } from '@/reminding/reminder-keeper';
 import { useRecords } from '@/store/use-records';
-
-/** A swipe along the progress bar must not end her workout. */
-const WORKOUT = { gestureEnabled: false, animation: 'fade' } as const;
 
 /** Every screen that needs a profile. Without one, and so after "Delete all my data", she is in Onboarding. */
 export function MainLayout(): ReactNode {
@@ -15,12 +12,10 @@ export function MainLayout(): ReactNode {
 
 function MainStack(): ReactNode {
   usePlanKeeper();
-  useReminderSync();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="player/[id]" options={WORKOUT} />
-      <Stack.Screen name="live/session/[id]" options={WORKOUT} />
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <ReminderKeeper />
+    </>
   );
 }

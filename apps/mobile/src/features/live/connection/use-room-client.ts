@@ -1,0 +1,17 @@
+import { useEffect, useMemo } from 'react';
+import { useAccount } from '@/account/use-account';
+import { useServices } from '@/services/services';
+import { onReturn } from './on-return';
+import { RoomClient } from './room-client';
+
+export function useRoomClient(sessionId: string): RoomClient {
+  const { liveChannel, liveSessions, connectivity } = useServices();
+  const { withToken } = useAccount();
+  const client = useMemo(
+    () => new RoomClient(liveChannel, () => withToken((token) => liveSessions.rejoin(token, sessionId))),
+    [liveChannel, liveSessions, withToken, sessionId],
+  );
+  useEffect(() => client.enter(), [client]);
+  useEffect(() => onReturn(connectivity, () => client.wake()), [connectivity, client]);
+  return client;
+}

@@ -1,0 +1,21 @@
+import type { Admission } from '@coach/core/live/session';
+import { router, useNavigation } from 'expo-router';
+import { useAccount } from '@/account/use-account';
+import { useAttempt, type Attempt } from '@/account/use-attempt';
+
+type AskForSeat = (token: string) => Promise<Admission>;
+
+/** Asks the server for a seat, and takes her to the session once she has one. */
+export function useAdmission(): Omit<Attempt, 'run'> & { enter: (ask: AskForSeat) => void } {
+  const { withToken } = useAccount();
+  const navigation = useNavigation();
+  const { run, ...attempt } = useAttempt();
+
+  async function enter(ask: AskForSeat): Promise<void> {
+    const { session } = await withToken(ask);
+    if (navigation.isFocused())
+      router.replace({ pathname: '/live/session/[id]', params: { id: session.id } });
+  }
+
+  return { ...attempt, enter: (ask) => run(() => enter(ask)) };
+}

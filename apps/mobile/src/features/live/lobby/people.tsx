@@ -1,0 +1,56 @@
+import type { Partner } from '@coach/core/live/messages';
+import type { Role } from '@coach/core/live/session';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import User from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/ui/badge';
+import { Medallion } from '@/ui/medallion';
+import { Row } from '@/ui/row';
+import { RowGroup } from '@/ui/row-group';
+
+interface Props {
+  role: Role;
+  displayName: string;
+  partner: Partner | null;
+  /** Stands beside the partner. */
+  action?: ReactNode;
+}
+
+const PRESENCE: Record<Partner['status'], ReactNode> = {
+  active: <Badge label="Here" icon={Check} tone="brand" />,
+  paused: <Badge label="Loading" icon={Clock} tone="line" />,
+  disconnected: <Badge label="Away" icon={Clock} tone="fill" />,
+};
+
+export function People({ role, displayName, partner, action }: Props): ReactNode {
+  const [mine, hers] = role === 'host' ? ['Host', 'Guest'] : ['Guest', 'Host'];
+  return (
+    <RowGroup>
+      <Row
+        leading={<Medallion of={displayName} size={44} />}
+        title="You"
+        detail={mine}
+        value={PRESENCE.active}
+      />
+      <View aria-live="polite">
+        {partner ? (
+          <Row
+            leading={<Medallion of={partner.displayName} tone="yoga" size={44} />}
+            title={partner.displayName}
+            detail={hers}
+            value={PRESENCE[partner.status]}
+            action={action}
+          />
+        ) : (
+          <Row
+            leading={<Medallion of={User} tone="fill" size={44} />}
+            title="Your friend"
+            detail="Not here yet"
+          />
+        )}
+      </View>
+    </RowGroup>
+  );
+}
