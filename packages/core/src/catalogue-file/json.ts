@@ -1,0 +1,50 @@
+import { getLocation, parse, printParseErrorCode, type ParseError } from 'jsonc-parser';
+
+const BYTE_ORDER_MARK = /^\ufeff/;
+const UNDECODED = '\ufffd';
+
+const HINTS: Partial<Record<ReturnType<typeof printParseErrorCode>, string>> = {
+  CommaExpected: 'a comma is missing before this point',
+  ColonExpected: 'a colon is missing',
+  ValueExpected: 'a value is missing, or there is a comma too many',
+  PropertyNameExpected: 'a field name is missing, or there is a comma too many',
+  CloseBraceExpected: 'a } is missing',
+  CloseBracketExpected: 'a ] is missing',
+  EndOfFileExpected: 'there is more after the ] that ends the list',
+  UnexpectedEndOfString: 'a closing " is missing',
+  InvalidEscapeCharacter: 'write / in place of \\',
+  InvalidSymbol: 'text needs straight double quotes (") around it',
+};
+
+export const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** Where a mistake is, such as `Record 3 ("sunrise"), level`. */
+export function placeOf(index: number, record: unknown, field?: PropertyKey): string {
+  const id = isRecord(record) && typeof record.id === 'string' ? ` (${JSON.stringify(record.id)})` : '';
+  return `Record ${index + 1}${id}${field ? `, ${String(field)}` : ''}`;
+}
+
+const lineAt = (text: string, offset: number): number => text.slice(0, offset).split(/\r\n?|\n/).length;
+
+/** The records in the file's text. `JSON.parse` cannot say in which of them it stopped. */
+export function parseRecords(fileText: string): { records: unknown[] } | { problems: string[] } {
+  const text = fileText.replace(BYTE_ORDER_MARK, '');
+  if (text.includes(UNDECODED)) {
+    const line = lineAt(text, text.indexOf(UNDECODED));
+    return { problems: [`Line ${line} has a character that cannot be read: save the file as UTF-8`] };
+  }
+
+  const errors: ParseError[] = [];
+  const records: unknown = parse(text, errors, { disallowComments: true });
+  if (!Array.isArray(records) || records.length === 0) {
+    return { problems: ['The file must be a list of records: [ { … }, { … } ]'] };
+  }
+  const [first] = errors;
+  if (!first) return { records };
+
+  const [index, field] = getLocation(text, first.offset).path;
+  const place = typeof index === 'number' ? placeOf(index, records[index], field) : 'The file';
+  const hint = HINTS[printParseErrorCode(first.error)] ?? 'look for a stray character';
+  return { problems: [`${place}: line ${lineAt(text, first.offset)} is not valid JSON: ${hint}`] };
+}
