@@ -1,0 +1,9 @@
+import { createHmac } from 'node:crypto';
+import type { Config } from '../settings';
+
+/** Codes and addresses are few enough to try one by one, so a plain hash would hide nothing. */
+export function keyedHash(config: Config, purpose: string, ...values: string[]): string {
+  return createHmac('sha256', config.AUTH_SECRET)
+    .update(JSON.stringify([purpose, ...values]))
+    .digest('base64url');
+}
