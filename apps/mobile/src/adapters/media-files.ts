@@ -42,6 +42,8 @@ function isSound(file: File, md5: string | undefined): boolean {
 /** Both platforms give the HTTP status only in the words of their error. */
 const isNotFound = (error: unknown): boolean => error instanceof Error && /status:? 404/.test(error.message);
 
+/* eslint-disable @typescript-eslint/require-await -- `async` turns the library's synchronous errors into rejections. */
+
 export function mediaFiles(): MediaFiles {
   return {
     async open() {

@@ -44,7 +44,7 @@ export function AfterWorkout({ checkpoint, video, durationSec, onResume }: Props
   const [isLeaving, setIsLeaving] = useState(false);
 
   const title = video?.title ?? 'Workout';
-  const match = dayFor(checkpoint.videoId, checkpoint.date);
+  const match = dayFor(checkpoint.videoId, checkpoint.date, checkpoint.planDayId);
   const mustAsk = match?.ask === true && form.draft.completed;
   const question =
     checkpoint.date === useToday() ? "Count as today's workout?" : "Count as that day's workout?";

@@ -22,6 +22,8 @@ export function progressOf(controller: PlaybackController): Pick<Checkpoint, 'po
   return { positionSec: controller.position(), playedSec: controller.playedSec() };
 }
 
-/** The Player's route for carrying on from the stored checkpoint. */
-export const resumeRoute = ({ videoId }: Checkpoint): string =>
-  `/player/${encodeURIComponent(videoId)}?resume=1`;
+/** Where she carries on from the stored checkpoint. */
+export function resumeRoute({ videoId, liveSessionId, together, stopped }: Checkpoint): string {
+  if (liveSessionId && together && !stopped) return `/live/session/${encodeURIComponent(liveSessionId)}`;
+  return `/player/${encodeURIComponent(videoId)}?resume=1`;
+}

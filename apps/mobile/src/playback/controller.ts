@@ -117,6 +117,8 @@ export class PlaybackController {
       if (this.playhead.positionSec > 0) this.seek(this.playhead.positionSec);
       this.attached.isLoaded = true;
     }
+    // A failed player may report any time at all.
+    if (status === 'error') this.attached.isLoaded = false;
     this.state.setState({
       buffering: status === 'loading' || !this.attached.isLoaded,
       failed: status === 'error',

@@ -35,7 +35,7 @@ const STARTING_POSITION: Record<Move['position'], string> = {
   standing: 'On your feet',
   mixed: 'On your feet',
   chair: 'On a chair',
-  plank: 'In a plank',
+  plank: 'Down on the mat',
   quadruped: 'On all fours',
   kneeling: 'On your knees',
   seated: 'Sitting',

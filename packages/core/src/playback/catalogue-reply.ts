@@ -4,7 +4,7 @@ import { catalogueDataSchema, openCatalogue, type Catalogue } from '../catalogue
 export function readCatalogueReply(json: string): Catalogue {
   const catalogue = openCatalogue(catalogueDataSchema.parse(JSON.parse(json)));
   const blocks = catalogue.videos.flatMap((video) => video.script ?? []);
-  if (!blocks.every(({ steps }) => steps.every((step) => catalogue.moveById.has(step.move)))) {
+  if (!blocks.every(({ steps }) => steps.every(([moveId]) => catalogue.moveById.has(moveId)))) {
     throw new Error('A workout names a move that the catalogue lacks');
   }
   return catalogue;

@@ -35,7 +35,7 @@ export const filmsOf = (videos: readonly Video[]): Video[] => videos.filter((vid
 function mostUsedFirst({ moves, videos }: CatalogueData): Move[] {
   const uses = new Map<string, number>();
   for (const { steps } of videos.flatMap((video) => video.script ?? [])) {
-    for (const { move } of steps) uses.set(move, (uses.get(move) ?? 0) + 1);
+    for (const [moveId] of steps) uses.set(moveId, (uses.get(moveId) ?? 0) + 1);
   }
   const usesOf = (move: Move): number => uses.get(move.id) ?? 0;
   return [...moves].sort((a, b) => usesOf(b) - usesOf(a) || (a.id < b.id ? -1 : 1));

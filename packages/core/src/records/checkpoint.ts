@@ -27,6 +27,8 @@ export const checkpointSchema = z.object({
   cut: cutChoicesSchema,
   planDayId: z.string().optional(),
   liveSessionId: z.string().optional(),
+  /** She is still in that live session, and has not carried on solo. */
+  together: z.boolean().optional(),
   /** The workout is over, and only her log is missing. */
   stopped: z.boolean().optional(),
 });

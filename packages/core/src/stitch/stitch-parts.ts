@@ -2,7 +2,7 @@ import { clipPath } from '../catalogue/move';
 import { clipsOf } from '../cut/clips';
 import type { Timeline } from '../cut/timeline';
 import { indexClip } from './clip-index';
-import { stitch } from './stitch';
+import { entryFor, stitch } from './stitch';
 
 type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -14,20 +14,16 @@ export async function stitchParts(
   timeline: Timeline,
   read: (path: string) => Promise<Bytes>,
 ): Promise<Bytes[]> {
-  const files = await Promise.all(
-    clipsOf(timeline).map(async (clip) => ({ md5: clip.md5, bytes: await read(clipPath(clip)) })),
+  const clips = await Promise.all(
+    clipsOf(timeline).map(async (clip) => [clip.md5, await read(clipPath(clip))] as const),
   );
-  const { header, ranges } = stitch(
-    timeline,
-    new Map(files.map(({ md5, bytes }) => [md5, indexClip(bytes)])),
-  );
+  const { header, ranges } = stitch(timeline, new Map(clips.map(([md5, bytes]) => [md5, indexClip(bytes)])));
 
-  const parts = new Map<string, Bytes[]>();
-  const frames = ranges.flatMap(({ clip, start, end }) => {
-    const key = `${clip.md5}:${end}`;
-    const part =
-      parts.get(key) ??
-      files.filter(({ md5 }) => md5 === clip.md5).map(({ bytes }) => bytes.subarray(start, end));
+  const files = new Map(clips);
+  const parts = new Map<string, Bytes>();
+  const frames = ranges.map(({ clip, start, end }) => {
+    const key = `${clip.md5} ${end}`;
+    const part = parts.get(key) ?? entryFor(clip, files).subarray(start, end);
     parts.set(key, part);
     return part;
   });

@@ -19,6 +19,12 @@ export interface Stitched {
   size: number;
 }
 
+export function entryFor<T>(clip: Clip, byMd5: ReadonlyMap<string, T>): T {
+  const entry = byMd5.get(clip.md5);
+  if (!entry) throw new Error(`Clip ${clip.md5} is missing`);
+  return entry;
+}
+
 function recipe(header: Stitched['header'], ranges: ClipRange[]): Stitched {
   return { header, ranges, size: header.length + sumOf(ranges, ({ start, end }) => end - start) };
 }
@@ -35,12 +41,7 @@ function sharedDescription([first, ...others]: ClipIndex[]): Uint8Array {
 
 /** Joins a timeline's clips without re-encoding. `indexes` holds each of them by its MD5. */
 export function stitch(timeline: Timeline, indexes: ReadonlyMap<string, ClipIndex>): Stitched {
-  function indexOf(clip: Clip): ClipIndex {
-    const index = indexes.get(clip.md5);
-    if (!index) throw new Error(`Clip ${clip.md5} is missing`);
-    return index;
-  }
-
+  const indexOf = (clip: Clip): ClipIndex => entryFor(clip, indexes);
   const ranges: ClipRange[] = [];
   const chunks: Chunk[] = [];
   for (const { clip, frames } of timeline.segments.flatMap((segment) => segment.shots)) {

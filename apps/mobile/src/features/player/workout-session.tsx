@@ -6,12 +6,12 @@ import type { Checkpoint } from '@coach/core/records/checkpoint';
 import { useMemo, useState, type ReactNode } from 'react';
 import { AfterWorkout } from '@/playback/after-workout';
 import { progressOf } from '@/playback/checkpoints';
+import { useCheckpoint } from '@/playback/use-checkpoint';
 import { usePlayback, usePlaybackState } from '@/playback/use-playback';
 import { useChangeRecords, useRecords } from '@/store/use-records';
 import { goBack } from '@/ui/back-button';
 import { CoachPlayer } from './coach-player';
 import { FilmPlayer } from './film-player';
-import { useCheckpoint } from './use-checkpoint';
 
 interface Props {
   start: Checkpoint;
@@ -35,7 +35,10 @@ export function WorkoutSession({ start, video, catalogue }: Props): ReactNode {
   const hasEnded = usePlaybackState(playback, ({ ended }) => ended);
 
   const stopped = hasLeft || hasEnded;
-  const checkpoint = useMemo(() => ({ ...start, cut: choices, stopped }), [start, choices, stopped]);
+  const checkpoint = useMemo(
+    () => ({ ...start, cut: choices, together: false, stopped }),
+    [start, choices, stopped],
+  );
   useCheckpoint(checkpoint, controller);
 
   function close(): void {

@@ -1,8 +1,7 @@
 import type { Checkpoint } from '@coach/core/records/checkpoint';
-import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
-import { progressOf } from '@/playback/checkpoints';
-import type { PlaybackController } from '@/playback/controller';
+import { progressOf } from './checkpoints';
+import type { PlaybackController } from './controller';
 import { useChangeRecords } from '@/store/use-records';
 
 const SAVE_EVERY_SEC = 3;
@@ -10,9 +9,6 @@ const SAVE_EVERY_SEC = 3;
 /** Keeps the workout in her records as it plays, so that a killed app or a reloaded page carries on from there. */
 export function useCheckpoint(checkpoint: Checkpoint, controller: PlaybackController): void {
   const change = useChangeRecords();
-  const navigation = useNavigation<{ setParams: (params: { resume: string }) => void }>();
-
-  useEffect(() => navigation.setParams({ resume: '1' }), [navigation]);
 
   useEffect(() => {
     let savedSec = 0;
