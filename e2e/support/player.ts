@@ -54,3 +54,15 @@ export async function waitForMedia(page: Page, paths: string[]): Promise<void> {
   };
   await expect.poll(missing, { timeout: DOWNLOAD_MS }).toBe(0);
 }
+
+/** The picture of the Player's video or, given a clip's address and a time, of that clip decoded by itself. */
+export function pictureOf(page: Page, clip?: { url: string; atSec: number }): Promise<string> {
+  return videoOf(page).evaluate(async (playing: HTMLVideoElement, other) => {
+    const video = other ? document.createElement('video') : playing;
+    if (other) Object.assign(video, { preload: 'auto', src: other.url, currentTime: other.atSec });
+    if (other) await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+    const canvas = Object.assign(document.createElement('canvas'), { width: 90, height: 90 });
+    canvas.getContext('2d')!.drawImage(video, 0, 0, canvas.width, canvas.height);
+    return canvas.toDataURL();
+  }, clip);
+}

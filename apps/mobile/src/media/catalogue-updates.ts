@@ -1,7 +1,7 @@
-import type { CatalogueData } from '@coach/core/catalogue/catalogue';
+import { openCatalogue, type CatalogueData } from '@coach/core/catalogue/catalogue';
 import { readCatalogueReply } from '@coach/core/playback/catalogue-reply';
 import type { MediaServices } from '@/services/media';
-import { catalogueStore, openChecked } from './catalogue';
+import { catalogueStore } from './catalogue';
 import { withDeadline } from './deadline';
 
 export const CACHE_PATH = 'catalogue/v1.json';
@@ -12,12 +12,12 @@ interface Cached {
   data: CatalogueData;
 }
 
-/** Rejects if the copy is damaged, which leaves the bundled one in service. */
+/** It was checked when it arrived, and checking again would slow every launch. Rejects if it is damaged. */
 export async function openCachedCatalogue({ mediaFiles }: MediaServices): Promise<void> {
   const text = await mediaFiles.readText(CACHE_PATH);
   if (text === null) return;
   const { etag, data } = JSON.parse(text) as Cached;
-  catalogueStore.setState({ newer: openChecked(data), origin: 'cached', etag });
+  catalogueStore.setState({ newer: openCatalogue(data), origin: 'cached', etag });
 }
 
 /** Rejects on a bad reply before anything is replaced. */

@@ -1,4 +1,4 @@
-import { openCatalogue, type Catalogue, type CatalogueData } from '@coach/core/catalogue/catalogue';
+import { openCatalogue, type Catalogue } from '@coach/core/catalogue/catalogue';
 import type { Video } from '@coach/core/catalogue/video';
 import { createStore, useStore } from 'zustand';
 import { bundledCatalogue } from './bundled-catalogue';
@@ -15,16 +15,10 @@ interface CatalogueState {
 
 export const catalogueStore = createStore<CatalogueState>(() => ({ newer: null, origin: 'bundled', etag: null }));
 
-/** Opens a copy that was checked when it was built or cached: checking it at every launch would slow the start. */
-export function openChecked(data: CatalogueData): Catalogue {
-  const videos = data.videos.map((video) => (video.description ? video : { ...video, description: '' }));
-  return openCatalogue({ ...data, videos });
-}
-
 let bundled: Catalogue | undefined;
 
 export function getCatalogue(): Catalogue {
-  return catalogueStore.getState().newer ?? (bundled ??= openChecked(bundledCatalogue()));
+  return catalogueStore.getState().newer ?? (bundled ??= openCatalogue(bundledCatalogue()));
 }
 
 export const useCatalogue = (): Catalogue => useStore(catalogueStore, getCatalogue);

@@ -1,10 +1,11 @@
+import { isWorthKeeping } from '@coach/core/playback/outcome';
 import type { Checkpoint } from '@coach/core/records/checkpoint';
 import { Redirect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { usePlannedDay } from '@/planning/use-planned-day';
 import { AfterWorkout } from '@/playback/after-workout';
 import { newCheckpoint } from '@/playback/checkpoints';
-import { OneWorkoutAtATime } from '@/playback/one-workout-at-a-time';
+import { UnfinishedWorkout } from '@/playback/unfinished-workout';
 import { useRecordStore } from '@/store/use-records';
 import { MissingWorkout } from './missing-workout';
 import { useCatalogueWith } from './use-catalogue-with';
@@ -13,6 +14,10 @@ import { WorkoutSession } from './workout-session';
 type Params = { id: string; day?: string; easier?: string; shorter?: string; resume?: string };
 
 function Workout({ start, isNew }: { start: Checkpoint; isNew?: boolean }): ReactNode {
+  // From here on, reloading the page carries on and does not start again.
+  const navigation = useNavigation<{ setParams: (params: Partial<Params>) => void }>();
+  useEffect(() => navigation.setParams({ resume: '1' }), [navigation]);
+
   const catalogue = useCatalogueWith(start.videoId);
   const video = catalogue.videoById.get(start.videoId);
   if (video) return <WorkoutSession start={start} video={video} catalogue={catalogue} />;
@@ -30,24 +35,23 @@ function NewWorkout({ id, day, easier, shorter }: Params): ReactNode {
       cut: { targets: planned?.targets, easier: easier === '1', shorter: shorter === '1' },
     }),
   );
-
-  // From here on, reloading the page carries on and does not start again.
-  const navigation = useNavigation<{ setParams: (params: Partial<Params>) => void }>();
-  useEffect(() => navigation.setParams({ resume: '1' }), [navigation]);
-
   return <Workout start={start} isNew />;
 }
 
 export function PlayerScreen(): ReactNode {
   const params = useLocalSearchParams<Params>();
   const { records } = useRecordStore();
-  const [opening] = useState(() => ({ isResuming: params.resume === '1', checkpoint: records().checkpoint }));
+  const [earlier, setEarlier] = useState(() => records().checkpoint);
+  const [isResuming, setIsResuming] = useState(params.resume === '1');
 
-  if (opening.isResuming)
-    return opening.checkpoint ? <Workout start={opening.checkpoint} /> : <Redirect href="/" />;
-  return (
-    <OneWorkoutAtATime>
-      <NewWorkout {...params} />
-    </OneWorkoutAtATime>
-  );
+  function resume(checkpoint: Checkpoint): void {
+    setEarlier({ ...checkpoint, together: false });
+    setIsResuming(true);
+  }
+
+  if (isResuming) return earlier ? <Workout start={earlier} /> : <Redirect href="/" />;
+  if (earlier && isWorthKeeping(earlier)) {
+    return <UnfinishedWorkout checkpoint={earlier} onOpen={resume} onDiscard={() => setEarlier(null)} />;
+  }
+  return <NewWorkout {...params} />;
 }
