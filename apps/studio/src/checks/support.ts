@@ -11,7 +11,7 @@ export interface Moment extends Touch {
 
 const SQUASH_MM = 9;
 /** Her trunk and thighs flatten under her weight, and a cushion gives as well. */
-const SOFT_SQUASH_MM: Record<SupportName, number> = { floor: 16, wall: 16, chair: 24 };
+const SOFT_SQUASH_MM: Record<SupportName, number> = { floor: 16, wall: 16, chair: 32 };
 const LONGEST_FLIGHT_SECONDS = 0.7;
 /** A part held at least this clear is lifted on purpose. */
 const CLEARLY_LIFTED = 0.03;
