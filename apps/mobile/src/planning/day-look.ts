@@ -35,3 +35,6 @@ export function lookOf(day: PlanDay, today: CalendarDate): DayLook {
 export function targetsLabel({ targetSets, targetReps }: PlanDay): string | undefined {
   return targetSets && targetReps ? `${plural(targetSets, 'set')} of ${targetReps}` : undefined;
 }
+
+/** "30 min · Intermediate", from whichever facts there are. */
+export const factsLine = (facts: (string | undefined)[]): string => facts.filter(Boolean).join(' · ');

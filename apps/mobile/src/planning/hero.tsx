@@ -10,6 +10,7 @@ import { Surface } from '@/ui/surface';
 import { Text } from '@/ui/text';
 import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { factsLine } from './day-look';
 
 interface Props {
   /** The small line at the top of the stage. */
@@ -49,7 +50,7 @@ export function Hero({ label, title, facts, video, picture, link, action, childr
               {title}
             </Text>
             <Text variant="small" color="muted">
-              {facts.filter(Boolean).join(' · ')}
+              {factsLine(facts)}
             </Text>
           </Stack>
           {action !== undefined && <View style={styles.action}>{action}</View>}

@@ -5,7 +5,7 @@ import { useRecordStore } from '@/store/use-records';
 
 export interface LogActions {
   /** `date` is the one on which the workout started. */
-  dayFor: (videoId: string, date: CalendarDate) => DayMatch | undefined;
+  dayFor: (videoId: string, date: CalendarDate, dayId?: string) => DayMatch | undefined;
   /** Adds or corrects a log. The workout's checkpoint goes in the same write, so it is never logged twice. */
   saveLog: (log: WorkoutLog) => boolean;
   deleteLog: (id: string) => boolean;
@@ -15,7 +15,7 @@ export interface LogActions {
 export function useLogActions(): LogActions {
   const { records, change } = useRecordStore();
   return {
-    dayFor: (videoId, date) => dayFor(records().plans, videoId, date),
+    dayFor: (videoId, date, dayId) => dayFor(records().plans, videoId, date, dayId),
     saveLog: (log) =>
       change((current) => ({
         ...withLogSaved(current, log, localDate(new Date())),

@@ -5,6 +5,7 @@ import type { Plan, PlanDay } from '@coach/core/plan/plan';
 import type { WorkoutLog } from '@coach/core/records/log';
 import { useMemo } from 'react';
 import { useRecords } from '@/store/use-records';
+import { formatMinutes } from '@/ui/format';
 import type { Adjustments } from './routes';
 import { useFitting } from './use-fitting';
 
@@ -13,7 +14,7 @@ export interface DayWorkout {
   /** Missing once the video has been withdrawn. */
   video?: Video;
   /** The length of her cut or, on a done day, of what she did. */
-  durationSec?: number;
+  length?: string;
   log?: WorkoutLog;
 }
 
@@ -28,13 +29,13 @@ export function useDayWorkout(plan: Plan, day: PlanDay, { easier, shorter }: Adj
 
   return useMemo(() => {
     const video = catalogue.videoById.get(log?.videoId ?? day.videoId ?? '');
-    if (log) return { title: log.title, video, durationSec: log.durationSec, log };
+    if (log) return { title: log.title, video, length: formatMinutes(log.durationSec), log };
     if (!video) return { title: 'Workout not available' };
 
     const targets = targetsOf(plan, day, fit);
     const { durationSec } = isWorkout(video)
       ? cut(video, catalogue, { fit, targets, easier, shorter })
       : video;
-    return { title: video.title, video, durationSec };
+    return { title: video.title, video, length: formatMinutes(durationSec) };
   }, [catalogue, fit, plan, day, log, easier, shorter]);
 }

@@ -109,11 +109,14 @@ export function edited(
   return refitted({ plan: { ...schedule.plan, manuallyEdited: true }, days }, fitting);
 }
 
+/** Every hard rule that her plan breaks as it stands. */
+export function faultsIn({ plan, days }: Schedule, fitting: Fitting): Fault[] {
+  return faultsOf(lineupOf(days, fitting.catalogue), herBrief(plan, fitting));
+}
+
 /** The weightiest hard rule that an edit newly breaks. She knows how many workouts she has, so that goes unsaid. */
 export function ruleBroken(before: Schedule, after: Schedule, fitting: Fitting): Fault | undefined {
-  const faultsIn = ({ plan, days }: Schedule): Fault[] =>
-    faultsOf(lineupOf(days, fitting.catalogue), herBrief(plan, fitting));
-  const known = new Set(faultsIn(before).map(({ message }) => message));
-  const fresh = faultsIn(after).filter(({ rule, message }) => rule !== 1 && !known.has(message));
+  const known = new Set(faultsIn(before, fitting).map(({ message }) => message));
+  const fresh = faultsIn(after, fitting).filter(({ rule, message }) => rule !== 1 && !known.has(message));
   return bestOf(fresh, ({ weight }) => -weight);
 }

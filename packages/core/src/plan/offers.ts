@@ -4,15 +4,19 @@ import type { Fit } from '../profile/fit';
 import { AGE, type Trainee } from '../profile/profile';
 import type { WorkoutLog } from '../records/log';
 import { steppedPace } from './adapt';
+import type { Stamp } from './build';
 import { capsOf } from './caps';
+import type { Training } from './counting';
+import { currentSchedule } from './days';
 import { openWeek, paceOf, shiftedLevel, tenthsOfWeek, withOpenPace } from './pace';
 import { TENTHS, type Offer, type Plan, type PlanDay, type Schedule } from './plan';
 import { repaced } from './refit';
 import { traineeOf } from './request';
 import type { Fitting } from './rules/brief';
+import { pickedUp, withNewPlan } from './succession';
 
 /** The first workout that she has missed since she last trained, if that was a week or more ago. */
-export function stoppedAt(
+function stoppedAt(
   { days }: Schedule,
   logs: readonly WorkoutLog[],
   today: CalendarDate,
@@ -57,15 +61,24 @@ export function withOfferDeclined({ plan, days }: Schedule, offer: Offer): Sched
   return { plan: withOpenPace(plan, { ...pace, declined: [...(pace.declined ?? []), offer] }), days };
 }
 
-/** Takes up the offer of a step or a level. */
-export function withRiseAccepted(
-  schedule: Schedule,
-  offer: Exclude<Offer, 'pick_up'>,
+/** Her plans once she has said yes to today's offer. */
+export function withOfferAccepted(
+  { plans, logs }: Training,
+  today: CalendarDate,
   fitting: Fitting,
-): Schedule {
+  stamp: Stamp,
+): Schedule[] {
+  const schedule = currentSchedule(plans);
+  const offer = schedule && offerFor(schedule, logs, today, fitting.fit);
+  if (!offer) return plans;
+
+  const stop = stoppedAt(schedule, logs, today);
+  if (stop)
+    return withNewPlan(plans, pickedUp(schedule, stop.week, today, stamp), schedule.plan.profileId, fitting);
+
   const stepped = steppedPace(schedule.plan, 'her_choice', fitting.fit);
-  const pace = offer === 'level_up' ? { ...stepped, levelShift: 1 } : stepped;
-  return repaced(schedule, withOpenPace(schedule.plan, pace), fitting);
+  const plan = withOpenPace(schedule.plan, offer === 'level_up' ? { ...stepped, levelShift: 1 } : stepped);
+  return plans.map((each) => (each === schedule ? repaced(schedule, plan, fitting) : each));
 }
 
 /** Whether her profile now asks for another plan. A birthday matters only where the rules change with it. */

@@ -1,4 +1,5 @@
 import { LEVELS, levelRank, type Level } from '../catalogue/terms';
+import { scaled } from '../cut/targets';
 import type { Targets } from '../cut/timeline';
 import { clamp } from '../numbers';
 import type { Fit } from '../profile/fit';
@@ -34,10 +35,6 @@ export function levelOfWeek(plan: Plan, week: number, fit: Fit): Level {
   const caps = capsOf(fit);
   return shiftedLevel(plan.trainee.fitnessLevel, tenths > caps.tenths ? 0 : levelShift, caps.level);
 }
-
-/** Whole numbers throughout, so that a half always rounds up. */
-const scaled = (baseline: number, tenths: number): number =>
-  Math.max(1, Math.floor((baseline * tenths + 5) / 10));
 
 function withTargets(day: PlanDay, tenths: number): PlanDay {
   const baseline = day.videoId ? day.baseline : undefined;

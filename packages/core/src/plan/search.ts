@@ -27,7 +27,7 @@ function varied(lineup: Lineup, index: number, brief: Brief, random: Random): Li
 }
 
 /** Threshold accepting: a walk through plans that break no hard rule, ever less willing to go downhill. */
-function improved(start: Lineup, brief: Brief, random: Random): Lineup {
+function improved(start: Lineup, brief: Brief, random: Random, steps: number): Lineup {
   const workoutDays = shuffled(
     start.flatMap((workout, index) => (workout ? index : [])),
     random,
@@ -35,19 +35,24 @@ function improved(start: Lineup, brief: Brief, random: Random): Lineup {
   let current = { lineup: start, score: scoreOf(start, brief) };
   let best = current;
 
-  for (let step = 0; step < STEPS; step++) {
+  for (let step = 0; step < steps; step++) {
     const lineup = varied(current.lineup, workoutDays[step % workoutDays.length] ?? 0, brief, random);
     if (WEEKS.some((week) => weekFaults(lineup, week, brief.trainee).length > 0)) continue;
     const score = scoreOf(lineup, brief);
-    if (score > current.score - FIRST_LEEWAY * (1 - step / STEPS)) current = { lineup, score };
+    if (score > current.score - FIRST_LEEWAY * (1 - step / steps)) current = { lineup, score };
     if (current.score > best.score) best = current;
   }
   return best.lineup;
 }
 
 /** The built-in planner: a search from the template for the best score, seeded from the request. */
-export function searchPlan(request: PlanRequest, catalogue: Catalogue, stamp: Stamp): Schedule {
+export function searchPlan(
+  request: PlanRequest,
+  catalogue: Catalogue,
+  stamp: Stamp,
+  steps = STEPS,
+): Schedule {
   const brief = plannersBrief(request, catalogue);
   const random = seededRandom(hashText(JSON.stringify([traineeOf(request), request.startDate])));
-  return buildSchedule(improved(templateLineup(request, brief), brief, random), request, stamp, 'ai');
+  return buildSchedule(improved(templateLineup(request, brief), brief, random, steps), request, stamp, 'ai');
 }

@@ -1,0 +1,54 @@
+import type { Level } from '@coach/core/catalogue/terms';
+import { levelEarned } from '@coach/core/plan/offers';
+import type { Schedule } from '@coach/core/plan/plan';
+import { recapOf } from '@coach/core/plan/recap';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import type { Generation } from '@/planning/use-generation';
+import { useRecords } from '@/store/use-records';
+import { Button } from '@/ui/button';
+import { Columns } from '@/ui/columns';
+import { Medallion } from '@/ui/medallion';
+import { Stat } from '@/ui/stat';
+import { Surface } from '@/ui/surface';
+import { Text } from '@/ui/text';
+
+/** The end of a plan, and the way into the next. */
+export function RecapCard({
+  schedule,
+  generation,
+}: {
+  schedule: Schedule;
+  generation: Generation;
+}): ReactNode {
+  const profile = useRecords((records) => records.profile);
+  const fit = useRecords((records) => records.fit);
+  const logs = useRecords((records) => records.logs);
+  if (!profile) return null;
+
+  const { done, planned, minutes, summary } = recapOf(schedule, logs, fit);
+  const earned = levelEarned(schedule.plan, fit);
+  const nextLevel = earned === profile.fitnessLevel ? undefined : earned;
+  const startAt = (fitnessLevel: Level): void =>
+    generation.start({ profile: { ...profile, fitnessLevel }, fit });
+
+  return (
+    <Surface radius="panel" padding={20} gap={12}>
+      <Medallion of={Flag} />
+      <Text variant="title" level={2}>
+        That was your four weeks
+      </Text>
+      <Text color="muted">{summary}</Text>
+      <Columns min={120}>
+        <Stat label="Workouts done" value={done} unit={` of ${planned}`} />
+        <Stat label="Minutes moved" value={minutes} />
+      </Columns>
+      {nextLevel && <Button label={`Move up to ${nextLevel}`} onPress={() => startAt(nextLevel)} />}
+      <Button
+        variant={nextLevel ? 'secondary' : 'primary'}
+        label={nextLevel ? 'Carry on as I am' : 'Start my next plan'}
+        onPress={() => startAt(profile.fitnessLevel)}
+      />
+    </Surface>
+  );
+}
