@@ -1,5 +1,10 @@
-import type { Profile } from '../src/profile/profile';
+import { addDays, type CalendarDate } from '../src/calendar/date';
+import type { PlanDay, Schedule } from '../src/plan/plan';
+import { traineeSchema, type Profile } from '../src/profile/profile';
+import { changedEntries, withEntries } from '../src/records/entries';
 import type { WorkoutLog } from '../src/records/log';
+import { NO_RECORDS, type Records } from '../src/records/records';
+import type { Reminder } from '../src/records/reminder';
 
 export function aProfile(overrides: Partial<Profile> = {}): Profile {
   return {
@@ -29,3 +34,43 @@ export function aLog(overrides: Partial<WorkoutLog> = {}): WorkoutLog {
     ...overrides,
   };
 }
+
+export function aReminder(weekday: number, time = '18:00'): Reminder {
+  return { id: `weekday-${weekday}`, weekday, time, enabled: true };
+}
+
+const STATUSES: Record<string, PlanDay['status']> = { D: 'done', M: 'missed', S: 'skipped' };
+
+/** An active plan that needs no catalogue, a letter a day: Done, Missed, Skipped, Pending, and a dot for rest. */
+export function sketchedPlan(startDate: CalendarDate, sketch: string, id = `plan-${startDate}`): Schedule {
+  return {
+    plan: {
+      id,
+      profileId: 'profile-1',
+      goal: 'toning',
+      startDate,
+      weeks: 4,
+      difficultyFactor: 1,
+      manuallyEdited: false,
+      source: 'template',
+      status: 'active',
+      createdAt: `${startDate}T08:00:00.000Z`,
+      trainee: traineeSchema.parse(aProfile()),
+      paces: [{ tenths: 10, levelShift: 0, reason: 'new_plan' }],
+    },
+    days: [...sketch].map((letter, index) => ({
+      id: `${id}-day-${index}`,
+      planId: id,
+      week: Math.floor(index / 7) + 1,
+      dayIndex: index % 7,
+      date: addDays(startDate, index),
+      videoId: letter === '.' ? undefined : 'steady-strength',
+      isRest: letter === '.',
+      status: STATUSES[letter] ?? 'pending',
+    })),
+  };
+}
+
+/** Whole records, with each list in the order in which the store keeps it. */
+export const recordsWith = (some: Partial<Records>): Records =>
+  withEntries(NO_RECORDS, changedEntries(NO_RECORDS, some));

@@ -1,0 +1,1 @@
+export { NewLogScreen as default } from '@/features/progress/new-log-screen';

@@ -1,0 +1,46 @@
+import type { WorkoutLog } from '@coach/core/records/log';
+import { LegendList } from '@legendapp/list/react-native';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useToday } from '@/planning/use-today';
+import { useRecords } from '@/store/use-records';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { HISTORY_ROW_HEIGHT, HistoryRow } from './history-row';
+import { NoProgress } from './no-progress';
+import { Overview } from './overview';
+import { useSpan } from './use-span';
+
+const idOf = (log: WorkoutLog): string => log.id;
+
+export function ProgressScreen(): ReactNode {
+  const logs = useRecords((records) => records.logs);
+  const today = useToday();
+  const span = useSpan(logs, today);
+  const add = (
+    <IconButton icon={Plus} label="Add an earlier workout" onPress={() => router.push('/log/new')} />
+  );
+
+  if (logs.length === 0) {
+    return (
+      <Screen title="Progress" label="Week by week" action={add}>
+        <NoProgress />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Progress" label={span.title} action={add} scroll={false}>
+      <LegendList
+        data={logs}
+        extraData={today}
+        keyExtractor={idOf}
+        estimatedItemSize={HISTORY_ROW_HEIGHT}
+        recycleItems
+        showsVerticalScrollIndicator={false}
+        ListHeaderComponent={<Overview span={span} />}
+        renderItem={({ item }) => <HistoryRow log={item} today={today} />}
+      />
+    </Screen>
+  );
+}
