@@ -20,8 +20,9 @@ async function permissionFrom(
 ): Promise<NotificationPermission> {
   const channel = await openChannel();
   if (channel?.importance === Expo.AndroidImportance.NONE) return 'denied';
-  const { granted, canAskAgain, ios } = await ask();
-  if (granted || ios?.status === Expo.IosAuthorizationStatus.PROVISIONAL) return 'granted';
+  const { status, canAskAgain, ios } = await ask();
+  if (status === Expo.PermissionStatus.GRANTED) return 'granted';
+  if (ios?.status === Expo.IosAuthorizationStatus.PROVISIONAL) return 'granted';
   // Android reports "denied" before she has ever been asked.
   return canAskAgain && !hasAsked ? 'undetermined' : 'denied';
 }

@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import { afterEach, expect, test, vi } from 'vitest';
+import { aLog, aReminder, sketchedPlan } from '../../test/records';
+import { weekdayOf } from '../calendar/date';
+import { doneDates, upcomingReminders } from './schedule';
+
+const MONDAY = '2027-01-04';
+const SUNDAY = 0;
+
+afterEach(() => vi.unstubAllEnvs());
+
+function instantsIn(zone: string, time: string, from: string) {
+  vi.stubEnv('TZ', zone);
+  return upcomingReminders([aReminder(SUNDAY, time)], [], new Date(from), 2).map(({ at }) =>
+    new Date(at).toISOString().slice(0, 16),
+  );
+}
+
+test('the soonest 60 are ahead of her, in order, on her weekdays', () => {
+  const anyMoment = fc.date({
+    min: new Date('2027-01-01'),
+    max: new Date('2028-01-01'),
+    noInvalidDate: true,
+  });
+  fc.assert(
+    fc.property(fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }), anyMoment, (weekdays, now) => {
+      const upcoming = upcomingReminders(
+        weekdays.map((weekday) => aReminder(weekday)),
+        [],
+        now,
+      );
+      expect(new Set(upcoming.map(({ id }) => id)).size).toBe(60);
+      expect(upcoming.every(({ at }, index) => at > (upcoming[index - 1]?.at ?? now.getTime()))).toBe(true);
+      expect(new Set(upcoming.map(({ date }) => weekdayOf(date)))).toEqual(new Set(weekdays));
+    }),
+  );
+});
+
+test('a reminder that is switched off gives none', () => {
+  expect(upcomingReminders([{ ...aReminder(1), enabled: false }], [], new Date())).toEqual([]);
+});
+
+test('today’s reminder is left out once it has passed or the day is done', () => {
+  const next = (time: string, skipped: string[]) =>
+    upcomingReminders([aReminder(1)], skipped, new Date(`${MONDAY}T${time}`), 1)[0]?.date;
+  expect(next('17:59', [])).toBe(MONDAY);
+  expect(next('18:00', [])).toBe('2027-01-11');
+  expect(next('17:59', [MONDAY])).toBe('2027-01-11');
+});
+
+test('reminders keep to her clock across both of New York’s clock changes', () => {
+  expect(instantsIn('America/New_York', '18:00', '2027-03-06')).toEqual([
+    '2027-03-07T23:00',
+    '2027-03-14T22:00',
+  ]);
+  expect(instantsIn('America/New_York', '18:00', '2027-10-30')).toEqual([
+    '2027-10-31T22:00',
+    '2027-11-07T23:00',
+  ]);
+});
+
+test('a time that the clocks skip still gets its reminder', () => {
+  expect(instantsIn('America/New_York', '02:30', '2027-03-13')[0]).toBe('2027-03-14T07:30');
+});
+
+test.each([
+  ['done', 'D', [], true],
+  ['skipped', 'S', [], true],
+  ['still planned, though she did something else', 'P', [aLog()], false],
+  ['a rest day on which she worked out', '.', [aLog()], true],
+  ['a rest day on which she stopped early', '.', [aLog({ completed: false })], false],
+])('a day that is %s', (_, sketch, logs, isDone) => {
+  expect(doneDates({ plans: [sketchedPlan(MONDAY, sketch)], logs }, MONDAY)).toEqual(isDone ? [MONDAY] : []);
+});
