@@ -57,6 +57,6 @@ export function testDataServices(records: Partial<Records> = {}): DataServices {
     storage,
     notifications: memoryNotifications(),
     documents: memoryDocuments(),
-    region: { units: 'kg', firstWeekday: 1 },
+    region: { units: 'kg', firstWeekday: 1, usesDecimalComma: false },
   };
 }

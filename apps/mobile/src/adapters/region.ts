@@ -2,8 +2,10 @@ import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import type { Region } from '@/services/data';
 
 export function deviceRegion(): Region {
+  const [{ measurementSystem, decimalSeparator }] = getLocales();
   return {
-    units: getLocales()[0].measurementSystem === 'us' ? 'lb' : 'kg',
+    units: measurementSystem === 'us' ? 'lb' : 'kg',
+    usesDecimalComma: decimalSeparator === ',',
     firstWeekday: (getCalendars()[0].firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
   };
 }

@@ -57,6 +57,7 @@ export interface Region {
   units: Unit;
   /** The weekday on which her calendar's weeks begin: 0 is Sunday. */
   firstWeekday: number;
+  usesDecimalComma: boolean;
 }
 
 export interface DataServices {

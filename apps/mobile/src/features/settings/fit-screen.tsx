@@ -1,0 +1,31 @@
+import type { Fit } from '@coach/core/profile/fit';
+import { useState, type ReactNode } from 'react';
+import { FitFields } from '@/profile/fit-fields';
+import { useChangeRecords, useRecords } from '@/store/use-records';
+import { Button } from '@/ui/button';
+import { useLeaveGuard } from '@/ui/leave-guard';
+import { Screen } from '@/ui/screen';
+import { showToast } from '@/ui/toast';
+
+const answersOf = ({ equipment, limits }: Fit): string => [...equipment, ...limits].sort().join();
+
+export function FitScreen(): ReactNode {
+  const saved = useRecords((records) => records.fit);
+  const change = useChangeRecords();
+  const [fit, setFit] = useState(saved);
+  const isDirty = answersOf(fit) !== answersOf(saved);
+  const guard = useLeaveGuard(isDirty);
+
+  function save(): void {
+    if (!change(() => ({ fit }))) return;
+    if (isDirty) showToast('Saved. Your workouts follow these answers from now on.');
+    guard.leave();
+  }
+
+  return (
+    <Screen title="Make it fit" back narrow gap={24} footer={<Button label="Save" onPress={save} />}>
+      <FitFields fit={fit} onChange={setFit} />
+      {guard.question}
+    </Screen>
+  );
+}
