@@ -9,10 +9,10 @@ const FIELDS = new Map(Object.keys(videoSchema.shape).map((field) => [lettersOf(
 
 /** Plans go by these names, so "Dumbbell" must not pass for something that she need not own. */
 const EQUIPMENT_NAMES: [RegExp, string][] = [
+  [/\bmats?\b/, 'mat'],
   [/\b(dumb ?b?ells?|hand weights?)\b/, 'dumbbells'],
   [/\bbands?\b/, 'band'],
   [/\bchairs?\b/, 'chair'],
-  [/\bmats?\b/, 'mat'],
 ];
 
 function equipmentIn(typed: string): string[] {
