@@ -15,7 +15,9 @@ const PURGE_EVERY_MS = 10 * MINUTE_MS;
 /** Accounts and live sessions: all that needs the database, and all that is logged. */
 export const databaseRoutes: FastifyPluginAsync<Parts & WithCatalogues> = async (app, parts) => {
   app.setErrorHandler(answerErrors('unavailable'));
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', async ({ headers }, reply) => {
+    // Many HTTP clients label every request as JSON, a logout with no body too.
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
     reply.header('cache-control', 'no-store');
     await parts.db.migrated();
   });

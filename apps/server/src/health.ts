@@ -1,7 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { WithCatalogues } from './media/catalogue-store';
 import type { Parts } from './parts';
+
+/** A load balancer must not take a silent database for a dead process. */
+const DATABASE_WAIT_MS = 800;
 
 const healthSchema = z.object({
   database: z.boolean().describe('Whether the database answers. Only accounts and live sessions need it'),
@@ -16,7 +20,10 @@ export const healthRoute: FastifyPluginCallbackZod<Parts & WithCatalogues> = (
   app.get(
     '/health',
     { schema: { summary: 'Answers 200 while the process serves', response: { 200: healthSchema } } },
-    async () => ({ database: await db.answers(), catalogue: await catalogues.isUpToDate() }),
+    async () => ({
+      database: await Promise.race([db.answers(), sleep(DATABASE_WAIT_MS, false)]),
+      catalogue: await catalogues.isUpToDate(),
+    }),
   );
   done();
 };

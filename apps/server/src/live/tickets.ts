@@ -1,16 +1,19 @@
 import { roomName } from '@coach/core/live/socket';
 import { LIVE_TIMING } from '@coach/core/live/timing';
 import { jwtVerify, SignJWT } from 'jose';
-import { keyedHash } from '../accounts/keyed-hash';
+import { keyedHash, type WithSecret } from '../accounts/keyed-hash';
 import type { Caller } from '../accounts/tokens';
-import { dateAt } from '../clock';
+import { dateAt, type Clock } from '../clock';
 import { ApiError } from '../errors';
-import type { Parts } from '../parts';
-import type { Config } from '../settings';
 
-const keyOf = (config: Config): Buffer => Buffer.from(keyedHash(config, 'ticket'), 'base64url');
+interface Signer {
+  clock: Clock;
+  config: WithSecret;
+}
 
-export function issueTicket({ clock, config }: Parts, caller: Caller, sessionId: string): Promise<string> {
+const keyOf = (config: WithSecret): Buffer => Buffer.from(keyedHash(config, 'ticket'), 'base64url');
+
+export function issueTicket({ clock, config }: Signer, caller: Caller, sessionId: string): Promise<string> {
   return new SignJWT({ ...caller })
     .setProtectedHeader({ alg: 'HS256' })
     .setAudience(roomName(sessionId))
@@ -19,7 +22,7 @@ export function issueTicket({ clock, config }: Parts, caller: Caller, sessionId:
 }
 
 export async function bearerOfTicket(
-  { clock, config }: Parts,
+  { clock, config }: Signer,
   ticket: string,
   sessionId: string,
 ): Promise<Caller> {

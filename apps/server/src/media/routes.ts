@@ -16,7 +16,13 @@ export const mediaRoutes: FastifyPluginAsyncZod<WithCatalogues & { mediaDir: str
   { mediaDir, catalogues },
 ) => {
   const workoutFile = workoutFiles(mediaDir);
-  await app.register(files, { ...fileOptions(mediaDir), prefix: '/media/' });
+  await app.register(files, { ...fileOptions(mediaDir), serve: false });
+
+  app.get<{ Params: { '*': string } }>(
+    '/media/*',
+    { schema: { summary: 'A clip, still or film, whole or by Range' } },
+    (request, reply) => reply.sendFile(request.params['*']),
+  );
 
   app.get(
     '/media/moves/:id.webp',
