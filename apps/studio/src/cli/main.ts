@@ -15,6 +15,7 @@ const COMMANDS: Record<string, Command> = {
   render: { usage: '[ids] [--jobs 4] [--media media]', load: () => import('./render') },
   compose: { usage: '', load: () => import('../compose/command') },
   'add-film': { usage: '--help', load: () => import('../films/command') },
+  'check-catalogue': { usage: '[--media media]', load: () => import('../films/check-command') },
 };
 
 const [name = '--help', ...args] = process.argv.slice(2);
