@@ -1,10 +1,6 @@
-import { raised } from '../../motion/direction';
-import type { Pose } from '../../motion/types';
 import { defineMove } from '../define';
 import { CHAIR, SEATED } from '../shared/chair';
-import { SWEEP } from '../shared/sweep';
-
-const TALL: Pose = { pelvis: {}, spine: {}, head: {}, hands: SWEEP.low };
+import { mountain } from '../shared/mountain';
 
 export const move = defineMove({
   cues: ['Grow tall through your crown', 'Soften your shoulders', 'Breathe slowly'],
@@ -16,22 +12,5 @@ export const move = defineMove({
   ],
   camera: { yaw: 32, pitch: 7 },
   chair: CHAIR,
-  inhale: 'full',
-  poses: {
-    easy: {
-      ...SEATED,
-      pelvis: { pitch: -5 },
-      spine: { bend: 14 },
-      head: { chin: -5 },
-      hands: { ...SWEEP.low, palm: 'in' },
-    },
-    tall: TALL,
-    full: {
-      ...TALL,
-      inhale: 1,
-      shoulders: { shrug: 3, forward: -5 },
-      hands: { ...SWEEP.low, aim: raised(28, 3), palm: 'front' },
-    },
-  },
-  steps: [{ to: 'tall', seconds: 1.6 }],
+  ...mountain(SEATED),
 });

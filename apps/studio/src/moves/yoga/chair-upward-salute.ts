@@ -1,6 +1,6 @@
 import { defineMove } from '../define';
 import { CHAIR, SEATED } from '../shared/chair';
-import { SWEEP } from '../shared/sweep';
+import { upwardSalute } from '../shared/mountain';
 
 export const move = defineMove({
   cues: ['Breathe in as you reach', 'Breathe out as you lower', 'Keep your ribs soft'],
@@ -12,15 +12,5 @@ export const move = defineMove({
   ],
   camera: { yaw: 26, pitch: 6 },
   chair: CHAIR,
-  poses: {
-    down: { ...SEATED, hands: SWEEP.low },
-    wide: { inhale: 0.4, head: { chin: -4 }, hands: SWEEP.level },
-    up: { inhale: 0.8, head: { neck: -5, chin: -10 }, hands: SWEEP.high },
-  },
-  steps: [
-    { to: 'wide', seconds: 1.2, pass: true },
-    { to: 'up', seconds: 1.2, hold: 0.3 },
-    { to: 'wide', seconds: 1.2, pass: true },
-    { to: 'down', seconds: 1.2, hold: 0.2 },
-  ],
+  ...upwardSalute(SEATED),
 });
