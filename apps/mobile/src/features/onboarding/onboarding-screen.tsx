@@ -54,7 +54,7 @@ export function OnboardingScreen(): ReactNode {
   }
 
   const last = step.name === 'fit';
-  const problem = last ? form.problem : form.problems[step.name];
+  const problem = step.name === 'fit' ? form.problem : form.problems[step.name];
   return (
     <Screen
       key={step.name}

@@ -1,0 +1,1 @@
+export { FriendScreen as default } from '@/features/live/invite/friend-screen';

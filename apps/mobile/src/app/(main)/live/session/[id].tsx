@@ -1,0 +1,1 @@
+export { SessionScreen as default } from '@/features/live/session/session-screen';

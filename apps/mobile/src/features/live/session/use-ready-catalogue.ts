@@ -1,0 +1,24 @@
+import type { Catalogue } from '@coach/core/catalogue/catalogue';
+import type { Video } from '@coach/core/catalogue/video';
+import { useEffect, useState } from 'react';
+import { useCatalogue } from '@/media/catalogue';
+import { retryDownloads, useDownloadProgress } from '@/media/downloads';
+
+/**
+ * The catalogue to cut the session's video from, once this phone can play it. It waits for every clip, not just those
+ * of her cut: the moment at which she became ready would tell the server which moves she needs.
+ */
+export function useReadyCatalogue({ script = [] }: Video): Catalogue | undefined {
+  const catalogue = useCatalogue();
+  const { done } = useDownloadProgress();
+  const [ready, setReady] = useState<Catalogue>();
+
+  const knowsMoves = script.every(({ steps }) => steps.every(([moveId]) => catalogue.moveById.has(moveId)));
+  if (!ready && knowsMoves && (done || script.length === 0)) setReady(catalogue);
+
+  useEffect(() => {
+    if (!knowsMoves) retryDownloads();
+  }, [knowsMoves]);
+
+  return ready;
+}
