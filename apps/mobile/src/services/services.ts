@@ -6,14 +6,17 @@ import type { InviteSharing, LiveChannel, LiveSessions } from './live';
 import type { MediaServices } from './media';
 import type { PlanGenerator } from './plan-generator';
 
-/** Everything outside the app. An entry point hands it in. */
-export interface Services extends DataServices, MediaServices {
-  connectivity: Connectivity;
+export interface BackendServices {
   planGenerator: PlanGenerator;
   auth: AuthService;
-  vault: Vault;
   liveSessions: LiveSessions;
   liveChannel: LiveChannel;
+}
+
+/** Everything outside the app. An entry point hands it in. */
+export interface Services extends BackendServices, DataServices, MediaServices {
+  connectivity: Connectivity;
+  vault: Vault;
   inviteSharing: InviteSharing;
 }
 
