@@ -9,7 +9,7 @@ module.exports = {
     rule(
       'core-is-pure',
       { path: '^packages/core/src', pathNot: TESTS },
-      { pathNot: '^packages/core/src|node_modules/zod/' },
+      { pathNot: '^packages/core/src|node_modules/(zod|jsonc-parser)/' },
     ),
     rule(
       'apps-never-import-each-other',
