@@ -1,5 +1,5 @@
 /** Standing and crouching just behind where the plank has her hands. */
-import type { Foot, Hand, Pose } from '../../motion/types';
+import type { Foot, Pose } from '../../motion/types';
 import { PLANK } from './plank';
 
 export const burpeeFoot = (heel: number, lift = 0): Foot => ({ at: [0.19, lift, 0.17], turn: 14, heel });
@@ -22,18 +22,3 @@ export const BURPEE = {
     hands: PLANK.hands,
   },
 } satisfies Record<string, Pose>;
-
-export const REACHING_AHEAD: Hand = {
-  aim: [0.08, 0.05, 1],
-  bend: 22,
-  elbow: [0.4, -1, 0],
-  palm: 'in',
-  curl: 0.1,
-};
-export const REACHING_UP: Hand = {
-  aim: [0.12, 1, 0.15],
-  bend: 12,
-  elbow: [0.6, 0, 1],
-  palm: 'in',
-  curl: 0.08,
-};
