@@ -56,15 +56,9 @@ export function mediaFiles(): MediaFiles {
       return paths.filter((path) => !path.endsWith(PARTIAL));
     },
 
-    download: ({ url, path, md5 }, signal, onProgress) =>
+    download: ({ url, path, md5 }, signal) =>
       writeWhole(path, async (partial) => {
-        await File.downloadFileAsync(url, partial, {
-          idempotent: true,
-          signal,
-          onProgress:
-            onProgress &&
-            (({ bytesWritten, totalBytes }) => onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0)),
-        }).catch((error: unknown) => {
+        await File.downloadFileAsync(url, partial, { idempotent: true, signal }).catch((error: unknown) => {
           throw isNotFound(error) ? new BadDownloadError() : error;
         });
         if (!isSound(partial, md5)) throw new BadDownloadError();
@@ -72,7 +66,13 @@ export function mediaFiles(): MediaFiles {
 
     uriOf: async (path) => fileAt(path).uri,
     readText: async (path) => (fileAt(path).exists ? fileAt(path).text() : null),
-    writeText: (path, text) => writeWhole(path, (partial) => partial.write(text)),
+    write: (path, contents) => writeWhole(path, (partial) => partial.write(contents)),
+
+    join: (parts, path) =>
+      writeWhole(path, async (partial) => {
+        partial.create({ overwrite: true });
+        for (const part of parts) partial.write(await fileAt(part).bytes(), { append: true });
+      }),
 
     async stitch(timeline) {
       return writeStitchedFile(await stitchParts(timeline, (path) => fileAt(path).bytes()));

@@ -9,6 +9,7 @@ import { BadDownloadError, StorageFullError, type MediaFiles } from '@/services/
 type Contents = ArrayBuffer | Blob;
 
 const NOT_FOUND = 404;
+const AS_VIDEO = { type: 'video/mp4' };
 
 async function isSound(contents: Contents | undefined, md5: string | undefined): Promise<boolean> {
   if (md5) return contents instanceof ArrayBuffer && bytesToHex(md5Of(new Uint8Array(contents))) === md5;
@@ -16,25 +17,12 @@ async function isSound(contents: Contents | undefined, md5: string | undefined):
   return start.byteLength > 0 && !isWebPage(new Uint8Array(start));
 }
 
-function readWithProgress(response: Response, onProgress: (fraction: number) => void): Promise<Blob> {
-  const total = Number(response.headers.get('Content-Length'));
-  let received = 0;
-  const counter = new TransformStream<Uint8Array, Uint8Array>({
-    transform(chunk, stream) {
-      received += chunk.length;
-      onProgress(total > 0 ? received / total : 0);
-      stream.enqueue(chunk);
-    },
-  });
-  return new Response(response.body?.pipeThrough(counter), { headers: response.headers }).blob();
-}
-
 /** A Blob of Blobs only points at them, so an hour of video takes no more memory than its clips. */
 function joinAsVideo(parts: Uint8Array<ArrayBuffer>[]): Blob {
   const blobs = new Map([...new Set(parts)].map((part) => [part, new Blob([part])]));
   return new Blob(
     parts.map((part) => blobs.get(part) ?? part),
-    { type: 'video/mp4' },
+    AS_VIDEO,
   );
 }
 
@@ -62,12 +50,12 @@ export function mediaFiles(): MediaFiles {
   return {
     open: () => keys<string>(store),
 
-    async download({ url, path, md5 }, signal, onProgress) {
+    async download({ url, path, md5 }, signal) {
       // The browser's own cache would keep a second copy, which "Delete all my data" could not reach.
       const response = await fetch(url, { signal, cache: 'no-store' });
       if (response.status === NOT_FOUND) throw new BadDownloadError();
       if (!response.ok) throw new Error(`A download came with status ${response.status}`);
-      const contents = await (onProgress ? readWithProgress(response, onProgress) : response.arrayBuffer());
+      const contents = await response.arrayBuffer();
       if (!(await isSound(contents, md5))) throw new BadDownloadError();
       await write(path, contents);
     },
@@ -83,7 +71,8 @@ export function mediaFiles(): MediaFiles {
     },
 
     readText: async (path) => (await get<string>(path, store)) ?? null,
-    writeText: write,
+    write: (path, contents) => write(path, typeof contents === 'string' ? contents : new Blob([contents])),
+    join: async (parts, path) => write(path, new Blob(await Promise.all(parts.map(read)), AS_VIDEO)),
 
     async stitch(timeline) {
       const parts = await stitchParts(

@@ -1,9 +1,9 @@
 import type { MediaServices } from '@/services/media';
-import { catalogueSource } from './catalogue-source';
+import { mediaServer } from './media-server';
 import { mediaFiles } from './media-files';
 import { screenLock } from './screen-lock';
 import { voice } from './voice';
 
 export function mediaServices(serverUrl: string): MediaServices {
-  return { catalogueSource: catalogueSource(serverUrl), mediaFiles: mediaFiles(), voice, screenLock };
+  return { mediaServer: mediaServer(serverUrl), mediaFiles: mediaFiles(), voice, screenLock };
 }

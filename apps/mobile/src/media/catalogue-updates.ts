@@ -21,13 +21,13 @@ export async function openCachedCatalogue({ mediaFiles }: MediaServices): Promis
 }
 
 /** Rejects on a bad reply before anything is replaced. */
-export async function updateCatalogue({ catalogueSource, mediaFiles }: MediaServices, stop: AbortSignal): Promise<void> {
-  const reply = await withDeadline(DEADLINE_MS, stop, (signal) => catalogueSource.fetch(catalogueStore.getState().etag, signal));
+export async function updateCatalogue({ mediaServer, mediaFiles }: MediaServices, stop: AbortSignal): Promise<void> {
+  const reply = await withDeadline(DEADLINE_MS, stop, (signal) => mediaServer.fetchCatalogue(catalogueStore.getState().etag, signal));
   if (!reply) {
     if (catalogueStore.getState().newer) catalogueStore.setState({ origin: 'updated' });
     return;
   }
   catalogueStore.setState({ newer: readCatalogueReply(reply.json), origin: 'updated', etag: reply.etag });
   // The reply is kept as it came, with any fields that only a later version of the app will read.
-  await mediaFiles.writeText(CACHE_PATH, `{"etag":${JSON.stringify(reply.etag)},"data":${reply.json}}`);
+  await mediaFiles.write(CACHE_PATH, `{"etag":${JSON.stringify(reply.etag)},"data":${reply.json}}`);
 }

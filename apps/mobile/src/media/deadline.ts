@@ -4,6 +4,7 @@ export async function withDeadline<T>(ms: number, stop: AbortSignal, work: (sign
   const abort = (): void => controller.abort();
   const timer = setTimeout(abort, ms);
   stop.addEventListener('abort', abort);
+  if (stop.aborted) abort();
   try {
     return await work(controller.signal);
   } finally {

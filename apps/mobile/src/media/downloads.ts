@@ -2,7 +2,7 @@ import type { Catalogue } from '@coach/core/catalogue/catalogue';
 import { downloadedShare, downloadOrder, type Download } from '@coach/core/playback/download-order';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { StorageFullError } from '@/services/media';
+import { StorageFullError, type MediaServices } from '@/services/media';
 import { useCatalogue } from './catalogue';
 
 export type DownloadProblem = 'network' | 'storage';
@@ -25,8 +25,10 @@ export function noteHeld(paths: string[]): void {
   if (paths.length > 0) downloadStore.setState(({ held }) => ({ held: new Set([...held, ...paths]), problem: null }));
 }
 
-export function noteGone(paths: string[]): void {
+export async function removeFiles({ mediaFiles }: MediaServices, paths: string[]): Promise<void> {
+  if (paths.length === 0) return;
   downloadStore.setState(({ held }) => ({ held: new Set([...held].filter((path) => !paths.includes(path))) }));
+  await mediaFiles.remove(paths);
 }
 
 export function retryDownloads(): void {

@@ -3,7 +3,8 @@ import { filmOf, type Download } from '@coach/core/playback/download-order';
 import { createStore, useStore } from 'zustand';
 import type { MediaServices } from '@/services/media';
 import { useServices } from '@/services/services';
-import { downloadStore, noteGone, noteHeld, problemOf, type DownloadProblem } from './downloads';
+import { downloadStore, problemOf, removeFiles, type DownloadProblem } from './downloads';
+import { fetchFilm, partsOf } from './film-parts';
 
 interface FilmStatus {
   state: 'absent' | 'downloading' | 'saved' | 'failed';
@@ -18,28 +19,25 @@ const SAVED: FilmStatus = { state: 'saved', fraction: 1, problem: null };
 const statuses = createStore<Record<string, FilmStatus | undefined>>(() => ({}));
 const running = new Map<string, { stop: AbortController; finished: Promise<void> }>();
 
-function download({ mediaFiles, catalogueSource }: MediaServices, { url, path }: Download): void {
+function download(services: MediaServices, film: Download): void {
+  const { path } = film;
   if (running.has(path)) return;
   const stop = new AbortController();
   const report = (status: FilmStatus): void => statuses.setState({ [path]: status });
 
-  function onProgress(exact: number): void {
-    const fraction = Math.floor(exact * 100) / 100;
-    if (fraction !== statuses.getState()[path]?.fraction) report({ ...ABSENT, state: 'downloading', fraction });
-  }
+  const onProgress = (fraction: number): void => report({ ...ABSENT, state: 'downloading', fraction });
 
-  async function fetchFilm(): Promise<void> {
+  async function run(): Promise<void> {
     try {
-      await mediaFiles.download({ url: catalogueSource.resolve(url), path }, stop.signal, onProgress);
-      noteHeld([path]);
+      await fetchFilm(services, film, stop.signal, onProgress);
       report(ABSENT);
     } catch (error) {
       report(stop.signal.aborted ? ABSENT : { ...ABSENT, state: 'failed', problem: problemOf(error) });
     }
   }
 
-  report({ ...ABSENT, state: 'downloading' });
-  running.set(path, { stop, finished: fetchFilm().finally(() => running.delete(path)) });
+  onProgress(0);
+  running.set(path, { stop, finished: run().finally(() => running.delete(path)) });
 }
 
 async function cancel(path: string): Promise<void> {
@@ -49,12 +47,12 @@ async function cancel(path: string): Promise<void> {
 
 export async function cancelFilmDownloads(): Promise<void> {
   await Promise.all([...running.keys()].map(cancel));
+  statuses.setState({}, true);
 }
 
-async function remove({ mediaFiles }: MediaServices, path: string): Promise<void> {
+async function remove(services: MediaServices, path: string): Promise<void> {
   await cancel(path);
-  await mediaFiles.remove([path]);
-  noteGone([path]);
+  await removeFiles(services, [path, ...partsOf(path)]);
 }
 
 export interface FilmDownload extends FilmStatus {

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { clipPath } from '@coach/core/catalogue/move';
 import type { Timeline } from '@coach/core/cut/timeline';
-import { downloadOrder, filmOf } from '@coach/core/playback/download-order';
+import { downloadOrder, filmOf, thumbnailOf } from '@coach/core/playback/download-order';
 import { stitchParts } from '@coach/core/stitch/stitch-parts';
 import { File, Paths } from 'expo-file-system';
 import { mediaServices } from '@/adapters/media-services';
@@ -12,6 +12,7 @@ import { bundledCatalogue } from './bundled-catalogue';
 import { catalogueStore, getCatalogue, getCatalogueOrigin } from './catalogue';
 import { CACHE_PATH } from './catalogue-updates';
 import { downloadStore } from './downloads';
+import { fetchFilm } from './film-parts';
 import { openMedia, replaceDamagedFiles, syncMedia } from './sync';
 import { wipeMedia } from './wipe';
 
@@ -160,10 +161,44 @@ describe('the download', () => {
     expect(requested()).toEqual(everyPath.slice(-1));
   });
 
-  it('does not take a web page for a film', async () => {
+  it('does not take a web page for a thumbnail', async () => {
     media.mockReturnValue(SIGN_IN_PAGE);
-    const download = services.mediaFiles.download(filmOf(served.videos[0]), new AbortController().signal);
+    const download = services.mediaFiles.download(thumbnailOf(served.videos[0]), new AbortController().signal);
     await expect(download).rejects.toThrow(BadDownloadError);
+  });
+});
+
+describe('a film', () => {
+  const film = filmOf({ ...served.videos[0], streamUrl: '/media/films/flow.mp4' });
+  const save = () => fetchFilm(services, film, new AbortController().signal, () => {});
+
+  /** Gives the starts of the ranges that were served. */
+  function serveFilm(contents: Buffer, breaksAt = Infinity) {
+    const starts: number[] = [];
+    global.fetch = jest.fn(async (_, { headers }) => {
+      const [start, last] = headers.Range.match(/\d+/g).map(Number);
+      if (last > breaksAt) throw new Error('The network connection was lost.');
+      starts.push(start);
+      const range = new Map([['Content-Range', `bytes ${start}-${last}/${contents.length}`]]);
+      return { status: 206, headers: range, arrayBuffer: () => contents.subarray(start, last + 1) };
+    });
+    return starts;
+  }
+
+  beforeEach(async () => {
+    serveFilm(Buffer.alloc(4_500_000, 'footage'), 3_000_000);
+    await expect(save()).rejects.toThrow('connection was lost');
+    await relaunch();
+  });
+
+  it.each([
+    ['carries on after an interruption', Buffer.alloc(4_500_000, 'footage'), [2_000_000, 4_000_000]],
+    ['starts again if it has been replaced', Buffer.alloc(2_500_000, 'retake'), [0, 2_000_000]],
+  ])('%s', async (_, contents, fetchedFrom) => {
+    const starts = serveFilm(contents);
+    await save();
+    expect(starts.slice(1)).toEqual(fetchedFrom);
+    expect([held(), contents.equals(onDevice(film.path).bytesSync())]).toEqual([[film.path], true]);
   });
 });
 

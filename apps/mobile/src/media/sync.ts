@@ -3,14 +3,16 @@ import { BadDownloadError, type MediaServices } from '@/services/media';
 import { getCatalogue, getCatalogueOrigin } from './catalogue';
 import { CACHE_PATH, openCachedCatalogue, updateCatalogue } from './catalogue-updates';
 import { withDeadline } from './deadline';
-import { downloadStore, noteGone, noteHeld, orderOf, problemOf, retryDownloads, type DownloadProblem } from './downloads';
+import { downloadStore, noteHeld, orderOf, problemOf, removeFiles, retryDownloads, type DownloadProblem } from './downloads';
+import { partsOf } from './film-parts';
 
 const FILES_AT_ONCE = 5;
 const BATCH_DEADLINE_MS = 120_000;
 
 const isHeld = (file: Download): boolean => downloadStore.getState().held.has(file.path);
 
-const knownFiles = (): Download[] => [...orderOf(getCatalogue()), ...filmsOf(getCatalogue().videos).map(filmOf)];
+const films = (): Download[] => filmsOf(getCatalogue().videos).map(filmOf);
+const knownFiles = (): Download[] => [...orderOf(getCatalogue()), ...films()];
 
 /** Reads what the device holds. Whatever cannot be read counts as not there, and is fetched again. */
 export async function openMedia(services: MediaServices): Promise<void> {
@@ -19,9 +21,9 @@ export async function openMedia(services: MediaServices): Promise<void> {
 }
 
 /** Returns the errors of the files that did not arrive. */
-async function downloadBatch(files: Download[], { mediaFiles, catalogueSource }: MediaServices, signal: AbortSignal): Promise<unknown[]> {
+async function downloadBatch(files: Download[], { mediaFiles, mediaServer }: MediaServices, signal: AbortSignal): Promise<unknown[]> {
   const results = await Promise.allSettled(
-    files.map((file) => mediaFiles.download({ ...file, url: catalogueSource.resolve(file.url) }, signal)),
+    files.map((file) => mediaFiles.download({ ...file, url: mediaServer.resolve(file.url) }, signal)),
   );
   noteHeld(files.filter((_, i) => results[i]?.status === 'fulfilled').map((file) => file.path));
   return results.filter((result) => result.status === 'rejected').map((result): unknown => result.reason);
@@ -39,21 +41,16 @@ async function downloadMissing(services: MediaServices, stop: AbortSignal): Prom
   return missing.every(isHeld) ? null : 'network';
 }
 
-async function remove({ mediaFiles }: MediaServices, paths: string[]): Promise<void> {
-  if (paths.length === 0) return;
-  noteGone(paths);
-  await mediaFiles.remove(paths);
-}
-
 /** Only the server's word makes a file stale: an older copy of the catalogue may just not know of it. */
 async function prune(services: MediaServices): Promise<void> {
   if (getCatalogueOrigin() !== 'updated') return;
-  const current = new Set([CACHE_PATH, ...knownFiles().map((file) => file.path)]);
-  await remove(services, [...downloadStore.getState().held].filter((path) => !current.has(path)));
+  const filmParts = films().flatMap((film) => partsOf(film.path));
+  const current = new Set([CACHE_PATH, ...filmParts, ...knownFiles().map((file) => file.path)]);
+  await removeFiles(services, [...downloadStore.getState().held].filter((path) => !current.has(path)));
 }
 
 async function attempt(services: MediaServices, stop: AbortSignal): Promise<void> {
-  const [update] = await Promise.allSettled([updateCatalogue(services, stop).then(() => prune(services))]);
+  const [update] = await Promise.allSettled([updateCatalogue(services, stop).finally(() => prune(services))]);
   const problem = await downloadMissing(services, stop);
   if (stop.aborted) return;
   const isComplete = update.status === 'fulfilled' && problem === null;
@@ -82,6 +79,6 @@ export async function replaceDamagedFiles(services: MediaServices): Promise<void
   for (const file of knownFiles().filter(isHeld)) {
     if (!(await services.mediaFiles.isIntact(file))) damaged.push(file.path);
   }
-  await remove(services, damaged);
+  await removeFiles(services, damaged);
   retryDownloads();
 }

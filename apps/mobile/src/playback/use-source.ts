@@ -24,12 +24,12 @@ export type Load =
 const PREPARING: Load = { status: 'preparing' };
 
 async function openFilm(
-  { mediaFiles, catalogueSource }: MediaServices,
+  { mediaFiles, mediaServer }: MediaServices,
   url: string,
   path: string,
 ): Promise<PlayableFile> {
   const isSaved = downloadStore.getState().held.has(path);
-  return { uri: isSaved ? await mediaFiles.uriOf(path) : catalogueSource.resolve(url), release() {} };
+  return { uri: isSaved ? await mediaFiles.uriOf(path) : mediaServer.resolve(url), release() {} };
 }
 
 /** Gets a timeline, or without one a film, ready to play. An earlier cut stays ready until the new one is. */

@@ -6,9 +6,16 @@ export interface CatalogueCopy {
   etag: string | null;
 }
 
-export interface CatalogueSource {
+export interface FileRange {
+  bytes: Uint8Array<ArrayBuffer>;
+  fileSize: number;
+}
+
+export interface MediaServer {
   /** The server's catalogue, unchecked, or null if it still has this ETag. */
-  fetch(etag: string | null, signal: AbortSignal): Promise<CatalogueCopy | null>;
+  fetchCatalogue(etag: string | null, signal: AbortSignal): Promise<CatalogueCopy | null>;
+  /** Exactly the bytes from `start` up to, but not including, `end`. */
+  fetchRange(url: string, start: number, end: number, signal: AbortSignal): Promise<FileRange>;
   /** Makes an address from the catalogue absolute. */
   resolve(url: string): string;
 }
@@ -29,11 +36,13 @@ export interface MediaFiles {
   /** Clears away what a killed app left behind, and lists the files. */
   open(): Promise<string[]>;
   /** The file appears at its path whole and checked, or not at all. */
-  download(file: Download, signal: AbortSignal, onProgress?: (fraction: number) => void): Promise<void>;
+  download(file: Download, signal: AbortSignal): Promise<void>;
   /** An address on the device that an image or a video player can open. */
   uriOf(path: string): Promise<string>;
   readText(path: string): Promise<string | null>;
-  writeText(path: string, text: string): Promise<void>;
+  write(path: string, contents: string | Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Lays written files end to end as one film. */
+  join(parts: string[], path: string): Promise<void>;
   /** Joins the timeline's clips, which must all be on the device, into one MP4. */
   stitch(timeline: Timeline): Promise<PlayableFile>;
   /** Whether the file is still there and would pass a download's check. */
@@ -54,7 +63,7 @@ export interface ScreenLock {
 }
 
 export interface MediaServices {
-  catalogueSource: CatalogueSource;
+  mediaServer: MediaServer;
   mediaFiles: MediaFiles;
   voice: Voice;
   screenLock: ScreenLock;

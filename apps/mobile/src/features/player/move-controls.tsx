@@ -1,17 +1,16 @@
-import { clipPath, type Move } from '@coach/core/catalogue/move';
+import type { Move } from '@coach/core/catalogue/move';
 import type { Timeline } from '@coach/core/cut/timeline';
-import { clipsOfMove } from '@coach/core/playback/download-order';
-import { nextMoveSec, previousMoveSec, segmentAt } from '@coach/core/playback/moment';
+import { nextMoveSec, previousMoveSec } from '@coach/core/playback/moment';
 import Feather from 'lucide-react-native/icons/feather';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDownloadProgress } from '@/media/downloads';
 import { usePanelSize } from '@/playback/panel-size';
 import { PlayPauseButton } from '@/playback/play-pause-button';
 import { useShortcuts } from '@/playback/shortcuts';
-import { usePlaybackState, type Playback } from '@/playback/use-playback';
+import { useEasableMove } from '@/playback/use-easable-move';
+import type { Playback } from '@/playback/use-playback';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Inline } from '@/ui/stack';
@@ -26,12 +25,12 @@ interface Props {
   onEase: (move: Move) => void;
 }
 
-function EasierButton({ easier, onPress }: { easier: Move | undefined; onPress: () => void }): ReactNode {
+function EasierButton({ playback, onEase }: Omit<Props, 'timeline'>): ReactNode {
   const { fill } = useColors();
   const { isNarrow } = usePanelSize();
-  // Without its clips, the easier move would stop her workout to wait for the download.
-  const { done: isOnDevice } = useDownloadProgress(easier ? clipsOfMove(easier).map(clipPath) : []);
-  const disabled = !easier || !isOnDevice;
+  const move = useEasableMove(playback);
+  const disabled = !move;
+  const onPress = move && (() => onEase(move));
 
   if (isNarrow)
     return <IconButton icon={Feather} label="Easier" size={60} disabled={disabled} onPress={onPress} />;
@@ -50,7 +49,6 @@ function EasierButton({ easier, onPress }: { easier: Move | undefined; onPress: 
 export function MoveControls({ playback, timeline, onEase }: Props): ReactNode {
   const { position, seek, toggle } = playback.controller;
   const { isNarrow } = usePanelSize();
-  const segment = usePlaybackState(playback, ({ positionSec }) => segmentAt(timeline, positionSec));
   const previous = (): void => seek(previousMoveSec(timeline, position()));
   const next = (): void => seek(nextMoveSec(timeline, position()));
   useShortcuts({ Space: toggle, ArrowLeft: previous, ArrowRight: next });
@@ -60,7 +58,7 @@ export function MoveControls({ playback, timeline, onEase }: Props): ReactNode {
       <IconButton icon={SkipBack} label="Previous move" size={60} filled onPress={previous} />
       <PlayPauseButton playback={playback} />
       <IconButton icon={SkipForward} label="Next move" size={60} filled onPress={next} />
-      <EasierButton easier={segment.easier} onPress={() => onEase(segment.move)} />
+      <EasierButton playback={playback} onEase={onEase} />
     </Inline>
   );
 }
