@@ -6,7 +6,7 @@ import { HOLD_SEC } from '../workout/thresholds';
 import type { CutBlock, CutStep } from './cut-block';
 import { dropAnyMove, dropOptionalMove, dropRound, dropSpareMove, shortenRests } from './trims';
 
-const SHORTEST_SEC = 10 * 60;
+export const SHORTEST_SEC = 10 * 60;
 const LONGER_STRETCH_SEC = 15;
 
 /** How far a cut may be from its workout's listed length. */

@@ -15,8 +15,8 @@ import type { Segment, Shot } from './timeline';
 function doseIn({ block, step }: Slot<CutStep>, availableSec: number): { sec: number; reps?: number } {
   const move = herMove(step);
   const sec = perSide(move, availableSec);
-  if (move.repSec) {
-    const reps = Math.min(Math.floor(sec / move.repSec), block.reps ?? Infinity);
+  if (move.repSec && block.reps) {
+    const reps = Math.min(Math.floor(sec / move.repSec), block.reps);
     return { sec: reps * move.repSec, reps };
   }
   if (move.mode !== 'hold' || move.pattern === 'rest') return { sec };

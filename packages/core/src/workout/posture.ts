@@ -19,3 +19,9 @@ export function changeSec(from: MoveFacts | undefined, to: MoveFacts): number {
   const staysPut = isOnFloor(to) ? from.position === to.position : postureOf(from) === postureOf(to);
   return staysPut ? 0 : POSITION_CHANGE_SEC;
 }
+
+/** How often she gets down or up. She arrives on her feet and leaves on them. */
+export function floorChanges(moves: readonly MoveFacts[]): number {
+  const onFloor = moves.map(isOnFloor);
+  return 2 * onFloor.filter((down, index) => down && !onFloor[index - 1]).length;
+}

@@ -1,8 +1,7 @@
 import { sumOf } from '../numbers';
 import type { Block, Step } from './blocks';
 import { changeSec } from './posture';
-
-export const SET_RECOVERY_SEC = 60;
+import { SET_RECOVERY_SEC } from './thresholds';
 
 /** One turn of one move: the rest before it, and then its work. */
 export interface Slot<S extends Step = Step> {

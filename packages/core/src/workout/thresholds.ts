@@ -5,6 +5,8 @@ import { clamp } from '../numbers';
 export const HOLD_SEC = { min: 15, usual: 30, max: 60 } as const;
 export const STRETCH_OPENING_SEC = 60;
 export const FINAL_REST_SEC = 60;
+export const SET_RECOVERY_SEC = 60;
+export const ONE_MOVE_SHARE = 0.35;
 export const BASELINE_REPS = { min: 10, max: 12 } as const;
 export const OPTIONAL_SHARE = { fromSec: 20 * 60, min: 0.25, max: 0.42 } as const;
 
@@ -27,3 +29,7 @@ export const MOST: Record<Level, LevelLimits> = {
 export const warmUpSec = (durationSec: number): number => clamp(Math.round(0.15 * durationSec), 120, 300);
 
 export const coolDownSec = (durationSec: number): number => clamp(Math.round(0.1 * durationSec), 90, 300);
+
+export function mostFloorChanges(level: Level, durationSec: number): number {
+  return level === 'beginner' ? 2 : 2 + Math.floor(durationSec / (15 * 60));
+}

@@ -1,0 +1,86 @@
+import type { MoveFacts } from '@coach/core/catalogue/move';
+import { sumOf } from '@coach/core/numbers';
+import type { Block } from '@coach/core/workout/blocks';
+import { perSide, withBothSides } from '@coach/core/workout/sides';
+import { lengthOf } from '@coach/core/workout/slots';
+import { HOLD_SEC } from '@coach/core/workout/thresholds';
+
+/** Times are whole multiples of this, as a teacher would call them. */
+const BEAT_SEC = 5;
+const SHORTEST_SIDE_SEC = 20;
+
+const WAY_DOWN: MoveFacts['position'][] = [
+  'standing',
+  'chair',
+  'mixed',
+  'plank',
+  'quadruped',
+  'kneeling',
+  'prone',
+  'seated',
+  'side_lying',
+  'supine',
+];
+
+/** Ranks moves from standing to lying, so that she works her way down once. */
+export const depthOf = (move: MoveFacts): number => WAY_DOWN.indexOf(move.position);
+
+export const inBeats = (sec: number): number => BEAT_SEC * Math.round(sec / BEAT_SEC);
+
+interface Flow extends Pick<Block, 'part' | 'phase'> {
+  /** The candidates, best first. As many are taken as the time needs. */
+  moves: MoveFacts[];
+  sec: number;
+  /** About how long each side of a move should last. */
+  sideSec: number;
+  /** At least this many. */
+  rounds?: number;
+  rankOf?: (move: MoveFacts) => number;
+}
+
+function longestSideSec(move: MoveFacts): number {
+  if (move.pattern === 'rest' || move.pattern === 'centre') return Infinity;
+  return move.pattern === 'flow' ? 2 * HOLD_SEC.max : HOLD_SEC.max;
+}
+
+function enoughFor(moves: MoveFacts[], sec: number, sideSec: number): MoveFacts[] {
+  let leftSec = sec;
+  return moves.filter((move, index) => {
+    const moveSec = withBothSides(move, sideSec);
+    if (index > 0 && leftSec < 0.7 * moveSec) return false;
+    leftSec -= moveSec;
+    return true;
+  });
+}
+
+/** Adds a block in which each move runs into the next, lasting exactly `sec` if its moves can. */
+export function withFlow(before: Block[], flow: Flow): Block[] {
+  const { part, phase, moves, sec, sideSec, rankOf = depthOf } = flow;
+  if (moves.length === 0 || sec <= 0) return before;
+  const longestRoundSec = sumOf(moves, (move) => withBothSides(move, longestSideSec(move)));
+  const rounds = Math.max(
+    flow.rounds ?? 1,
+    part === 'main' ? Math.ceil(sec / (longestRoundSec + 2 * BEAT_SEC)) : 1,
+  );
+  const steps = enoughFor(moves, sec / rounds, sideSec)
+    .sort((a, b) => rankOf(a) - rankOf(b))
+    .map((move) => ({ move, sec: withBothSides(move, SHORTEST_SIDE_SEC) }));
+
+  const block: Block = { part, phase, style: 'flow', rounds, lead: 0, rest: 0, steps };
+  const endSec = lengthOf(before) + sec;
+  const blocks = [...before, block];
+  let spareSec = endSec - lengthOf(blocks);
+  for (let grew = true; grew;) {
+    grew = false;
+    for (const step of steps) {
+      const longerSideSec = perSide(step.move, step.sec) + BEAT_SEC;
+      const costSec = rounds * (withBothSides(step.move, longerSideSec) - step.sec);
+      if (costSec > spareSec || longerSideSec > longestSideSec(step.move)) continue;
+      step.sec += costSec / rounds;
+      spareSec -= costSec;
+      grew = true;
+    }
+  }
+  while (lengthOf(blocks) < endSec && block.lead < 3 * BEAT_SEC) block.lead += BEAT_SEC;
+  return blocks;
+}
