@@ -29,7 +29,7 @@ export function mountain(base: Pose): Pick<Move, 'poses' | 'steps' | 'inhale'> {
   };
 }
 
-export function upwardSalute(base: Pose): Pick<Move, 'poses' | 'steps'> {
+export function upwardSalute(base: Pose): Pick<Move<'down' | 'wide' | 'up'>, 'poses' | 'steps'> {
   return {
     poses: {
       down: { ...base, hands: SWEEP.low },

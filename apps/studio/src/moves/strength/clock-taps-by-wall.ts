@@ -31,8 +31,12 @@ export const move = defineMove({
       footL: { at: [0.07, 0, -0.34], heel: 55, turn: 5 },
     },
   },
-  steps: (['front', 'side', 'back'] as const).flatMap((hour) => [
-    { to: hour, seconds: 0.7, hold: 0.1 },
+  steps: [
+    { to: 'front', seconds: 0.7, hold: 0.1 },
     { to: 'middle', seconds: 0.65 },
-  ]),
+    { to: 'side', seconds: 0.7, hold: 0.1 },
+    { to: 'middle', seconds: 0.65 },
+    { to: 'back', seconds: 0.7, hold: 0.1 },
+    { to: 'middle', seconds: 0.65 },
+  ],
 });
