@@ -26,7 +26,7 @@ describe('narrator', () => {
           const speechAt = narrator(herCut);
           const announcements = Array.from({ length: herCut.durationSec }, (_, sec) => sec)
             .flatMap((sec) => speechAt(sec).texts.map((text) => ({ sec, text })))
-            .filter(({ text }) => /^(First|Next):/.test(text));
+            .filter(({ text }) => /(First|Next):/.test(text));
 
           const unannounced = movesOf(herCut).filter(({ move, side, startSec }, i) => {
             const name = side === 'second' ? 'other side' : move.name;

@@ -39,6 +39,13 @@ async function framesOf(file: Uint8Array) {
   return frames;
 }
 
+const clipFrames = new Map<string, ReturnType<typeof framesOf>>();
+
+function framesOfClip(clip: Clip) {
+  if (!clipFrames.has(clip.md5)) clipFrames.set(clip.md5, framesOf(bytesOf(clip)));
+  return clipFrames.get(clip.md5)!;
+}
+
 describe('stitch, as another MP4 reader sees it', () => {
   it('gives a 60-minute cut its length, and each segment its own first and last frame', async () => {
     const timeline = cutOf(60);
@@ -51,10 +58,10 @@ describe('stitch, as another MP4 reader sees it', () => {
       const last = (await frames.getPacket(startSec + durationSec - 0.5 / FPS))!;
       const lastShot = shots.at(-1)!;
       expect([first.type, first.timestamp]).toEqual(['key', startSec]);
-      expect(Buffer.compare(first.data, (await framesOf(bytesOf(shots[0].clip)))[0].data)).toBe(0);
-      expect(
-        Buffer.compare(last.data, (await framesOf(bytesOf(lastShot.clip)))[lastShot.frames - 1].data),
-      ).toBe(0);
+      expect(Buffer.compare(first.data, (await framesOfClip(shots[0].clip))[0].data)).toBe(0);
+      expect(Buffer.compare(last.data, (await framesOfClip(lastShot.clip))[lastShot.frames - 1].data)).toBe(
+        0,
+      );
     }
   });
 
@@ -64,9 +71,7 @@ describe('stitch, as another MP4 reader sees it', () => {
       .chain((clip) => fc.integer({ min: 1, max: clip.frames }).map((frames) => ({ clip, frames })));
     await fc.assert(
       fc.asyncProperty(fc.array(shot, { minLength: 1, maxLength: 6 }), async (shots) => {
-        const perShot = shots.map(async ({ clip, frames }) =>
-          (await framesOf(bytesOf(clip))).slice(0, frames),
-        );
+        const perShot = shots.map(async ({ clip, frames }) => (await framesOfClip(clip)).slice(0, frames));
         const expected = (await Promise.all(perShot)).flat();
         const found = await framesOf(assembled(stitch(showing(shots), indexes)));
 
