@@ -23,11 +23,12 @@ export function Surface({
   const colors = useColors();
   return (
     <View
-      style={[
+      // Flattened, or in a browser this inline padding would beat a caller's paddingTop from a style sheet.
+      style={StyleSheet.flatten([
         { backgroundColor: colors[tone], borderRadius: radius === 'none' ? 0 : RADIUS[radius], padding, gap },
         tone === 'card' && { borderWidth: 1, borderColor: colors.line },
         style,
-      ]}
+      ])}
       {...rest}
     >
       {tone === 'deep' ? <GroundContext value="deep">{children}</GroundContext> : children}

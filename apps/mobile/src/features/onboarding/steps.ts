@@ -24,7 +24,7 @@ export const STEPS: [Step, ...Step[]] = [
   },
   {
     name: 'schedule',
-    title: 'How much time do you have?',
+    title: 'Shape your week',
     lead: 'Choose what you can keep up in a busy week.',
   },
   { name: 'fit', title: 'Make it fit', lead: 'I’ll choose moves that suit you and your home.' },

@@ -1,11 +1,12 @@
 import type { Move } from '@coach/core/catalogue/move';
 import type { Timeline } from '@coach/core/cut/timeline';
-import { nextMoveSec, previousMoveSec, segmentAt } from '@coach/core/playback/moment';
+import { nextMoveSec, previousMoveSec } from '@coach/core/playback/moment';
 import Feather from 'lucide-react-native/icons/feather';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { useShortcuts } from '@/playback/shortcuts';
-import { usePlaybackState, type Playback } from '@/playback/use-playback';
+import { useEasableMove } from '@/playback/use-easable-move';
+import type { Playback } from '@/playback/use-playback';
 import { IconButton } from '@/ui/icon-button';
 import { Stack } from '@/ui/stack';
 
@@ -19,7 +20,7 @@ interface Props {
 /** Easier changes her own picture only, in the same time slot, so her partner never knows. */
 export function MoveButtons({ playback, timeline, onSeek, onEase }: Props): ReactNode {
   const { position } = playback.controller;
-  const segment = usePlaybackState(playback, ({ positionSec }) => segmentAt(timeline, positionSec));
+  const easable = useEasableMove(playback);
   const next = (): void => onSeek?.(nextMoveSec(timeline, position()));
   useShortcuts({ ArrowRight: next, ArrowLeft: () => onSeek?.(previousMoveSec(timeline, position())) });
 
@@ -29,8 +30,8 @@ export function MoveButtons({ playback, timeline, onSeek, onEase }: Props): Reac
       <IconButton
         icon={Feather}
         label="Easier"
-        disabled={!segment.easier}
-        onPress={() => onEase(segment.move)}
+        disabled={!easable}
+        onPress={() => easable && onEase(easable)}
       />
     </Stack>
   );
