@@ -82,10 +82,7 @@ export function openRooms(rows: Rows, publish: (event: RoomEvent) => void, log: 
   }
 
   return {
-    async prepareEntry(caller, sessionId) {
-      await writer.flush();
-      return takeSeat(rows, caller, sessionId);
-    },
+    prepareEntry: (caller, sessionId) => takeSeat(rows, caller, sessionId, writer.unsavedIn(sessionId)),
     enter,
     deliver(event) {
       for (const member of membersOf(event.from.sessionId)) member.hear(event);

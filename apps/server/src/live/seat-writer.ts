@@ -1,3 +1,4 @@
+import { ROLES, type Role } from '@coach/core/live/session';
 import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../db/database';
@@ -6,12 +7,13 @@ import type { SeatRow } from './session-rows';
 
 const WRITE_EVERY_MS = 1000;
 /** Preparing a larger statement would hold up the relay. */
-const SEATS_A_STATEMENT = 200;
+const SEATS_A_STATEMENT = 100;
 
 /** Stores seats behind the relay's back, so that no message waits for the database. */
-export interface SeatWriter {
+interface SeatWriter {
   save: (seat: SeatRow) => void;
-  flush: () => Promise<void>;
+  /** The seats of a session that are ahead of their rows. */
+  unsavedIn(sessionId: string): SeatRow[];
   close(): Promise<void>;
 }
 
@@ -28,28 +30,30 @@ async function writeSeats(db: Database, seats: SeatRow[]): Promise<void> {
       and seats.connection <= latest.connection`);
 }
 
+const keyOf = (sessionId: string, role: Role): string => role + sessionId;
+
 export function openSeatWriter(db: Database, log: FastifyBaseLogger): SeatWriter {
-  const unsaved = new Map<string, SeatRow>();
+  // Each save makes a new entry, which tells a write whether the seat changed while it was under way.
+  const unsaved = new Map<string, { seat: SeatRow }>();
 
   const flush = oneAtATime(async () => {
     const waiting = [...unsaved];
-    unsaved.clear();
     try {
       while (waiting.length > 0) {
-        const seats = waiting.slice(0, SEATS_A_STATEMENT).map(([, seat]) => seat);
+        const batch = waiting.splice(0, SEATS_A_STATEMENT);
+        const seats = batch.map(([, { seat }]) => seat);
         await writeSeats(db, seats);
-        waiting.splice(0, seats.length);
+        for (const [key, entry] of batch) if (unsaved.get(key) === entry) unsaved.delete(key);
       }
     } catch (err) {
       log.warn({ err }, 'Live positions and counts are not stored yet');
-      for (const [key, seat] of waiting) if (!unsaved.has(key)) unsaved.set(key, seat);
     }
   });
   const timer = setInterval(() => void flush(), WRITE_EVERY_MS);
 
   return {
-    save: (seat) => void unsaved.set(seat.role + seat.sessionId, seat),
-    flush,
+    save: (seat) => void unsaved.set(keyOf(seat.sessionId, seat.role), { seat }),
+    unsavedIn: (sessionId) => ROLES.flatMap((role) => unsaved.get(keyOf(sessionId, role))?.seat ?? []),
     close() {
       clearInterval(timer);
       return flush();

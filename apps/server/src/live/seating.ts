@@ -76,7 +76,12 @@ export async function admit(parts: Parts, caller: Caller, sessionId: string): Pr
 }
 
 /** Numbers a member's new socket. */
-export async function takeSeat(rows: Rows, caller: Caller, sessionId: string): Promise<Entry> {
+export async function takeSeat(
+  rows: Rows,
+  caller: Caller,
+  sessionId: string,
+  unsaved: SeatRow[],
+): Promise<Entry> {
   const tokenIds = await validTokenIds(rows, [{ caller }]);
   if (tokenIds.size === 0) throw new ApiError('signed_out');
   const [numbered] = await rows.db.tables
@@ -84,6 +89,13 @@ export async function takeSeat(rows: Rows, caller: Caller, sessionId: string): P
     .set({ connections: sql`${liveSessions.connections} + 1` })
     .where(eq(liveSessions.id, sessionId))
     .returning({ connection: liveSessions.connections });
-  const entry = await findSeat(rows, caller, sessionId);
-  return { ...entry, seat: { ...entry.seat, ...numbered } };
+  const { session, seat } = await findSeat(rows, caller, sessionId);
+
+  const latest = (stored: SeatRow): SeatRow =>
+    unsaved.find(({ role, connection }) => role === stored.role && connection >= stored.connection) ?? stored;
+  return {
+    caller,
+    session: { ...session, host: latest(session.host), guest: session.guest && latest(session.guest) },
+    seat: { ...latest(seat), ...numbered },
+  };
 }
