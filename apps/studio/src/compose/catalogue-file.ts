@@ -1,12 +1,15 @@
-import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { z } from 'zod';
-
-const recordsSchema = z.array(z.record(z.string(), z.unknown()));
+import { readFileSync } from 'node:fs';
+import { isRecord, parseRecords, placeOf } from '@coach/core/catalogue-file/json';
+import { writeWhole } from '../write-whole';
 
 /** The records of a catalogue file just as they were written, with any fields that we do not know. */
 export function readRecords(file: string): Record<string, unknown>[] {
-  if (!existsSync(file)) return [];
-  return recordsSchema.parse(JSON.parse(new TextDecoder().decode(readFileSync(file))));
+  const parsed = parseRecords(readFileSync(file, 'utf8'));
+  if ('problems' in parsed) throw new Error(parsed.problems.join('\n'));
+  return parsed.records.map((record, index) => {
+    if (!isRecord(record)) throw new Error(`${placeOf(index, record)} is not a record in curly brackets`);
+    return record;
+  });
 }
 
 function fieldText([name, value]: [string, unknown]): string {
@@ -20,8 +23,7 @@ function recordText(record: object): string {
   return `  {\n${fields.map(fieldText).join(',\n')}\n  }`;
 }
 
-/** Writes a line for each field and each block, for editing by hand. A running server never sees half a file. */
+/** Writes a line for each field and each block, for editing by hand. */
 export function writeRecords(file: string, records: readonly object[]): void {
-  writeFileSync(`${file}.part`, `[\n${records.map(recordText).join(',\n')}\n]\n`);
-  renameSync(`${file}.part`, file);
+  writeWhole(file, `[\n${records.map(recordText).join(',\n')}\n]\n`);
 }

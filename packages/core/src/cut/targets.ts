@@ -35,7 +35,7 @@ export function holdBaseline({ move, sec }: CutStep): number {
 function atPace(block: CutBlock, tenths: number): CutBlock {
   const shift = block.style === 'intervals' ? (tenths - STANDARD_TENTHS) * Math.floor(block.rest / 10) : 0;
   const steps = block.steps.map((step) => ({ ...step, move: herMove(step), sec: step.sec + shift }));
-  return { ...block, lead: block.lead - shift, rest: block.rest - shift, steps };
+  return { ...block, rest: block.rest - shift, steps };
 }
 
 /** Times the slots afresh, for her own moves at the day's targets less `easedBy` steps of the factor. */

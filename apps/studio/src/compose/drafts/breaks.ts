@@ -14,6 +14,7 @@ export function withBreaks(circuits: Block[], sec: number): Block[] | undefined 
     ...block,
     lead: Math.max(block.rest, FIRST_BREAK_SEC.min),
   }));
+  first.lead = FIRST_BREAK_SEC.min;
   const spareSec = sec - lengthOf([first, ...later]);
   const shareSec = later.length > 0 ? 5 * Math.floor(spareSec / later.length / 5) : 0;
   for (const block of later) block.lead += shareSec;

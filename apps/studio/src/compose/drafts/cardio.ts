@@ -48,6 +48,7 @@ const PACES: Record<Cardio['style'], Record<Level, Pace[]>> = {
   },
 };
 const SHAPES: Shape[] = [3, 4, 5, 6].flatMap((size) => [2, 3].map((rounds) => ({ size, rounds })));
+const SINGLE_ROUNDS: Shape[] = [6, 7, 8].map((size) => ({ size, rounds: 1 }));
 const BREAK_SEC = 15;
 const MOST_STEPS = 14;
 
@@ -71,12 +72,20 @@ interface Shape {
 }
 
 /** Circuits that together have about as many turns as there is time for. */
-function shapesFor(turnSec: number, { durationSec, random }: Brief, finisher: Shape[]): Shape[] | undefined {
+function shapesFor(
+  [sec, rest]: Pace,
+  { durationSec, random }: Brief,
+  finisher: Shape[],
+): Shape[] | undefined {
+  const turnSec = sec + rest;
+  const choices = durationSec <= 10 * 60 ? SINGLE_ROUNDS : SHAPES;
   const shapes: Shape[] = [];
   let leftSec =
-    mainSecOf(durationSec) - sumOf(finisher, ({ size, rounds }) => size * rounds * turnSec + BREAK_SEC);
+    mainSecOf(durationSec) +
+    rest -
+    sumOf(finisher, ({ size, rounds }) => size * rounds * turnSec + BREAK_SEC);
   while (leftSec >= turnSec) {
-    const fitting = SHAPES.filter(({ size, rounds }) => size * rounds * turnSec <= leftSec + 10);
+    const fitting = choices.filter(({ size, rounds }) => size * rounds * turnSec <= leftSec);
     if (fitting.length === 0) return undefined;
     const shape = oneOf(fitting, random);
     shapes.push(shape);
@@ -109,7 +118,7 @@ export function cardio({ style, borrows, floorFinish }: Cardio): Draft {
     const [sec, rest] = oneOf(PACES[style][brief.level], brief.random);
     const moves = movesFor(brief, 'main', (move) => move.category === 'cardio' || (borrows?.(move) ?? false));
     const floor = moves.filter(isOnFloor);
-    const shapes = shapesFor(sec + rest, brief, floorFinish ? [{ size: floor.length, rounds: 2 }] : []);
+    const shapes = shapesFor([sec, rest], brief, floorFinish ? [{ size: floor.length, rounds: 2 }] : []);
     if (!shapes) return undefined;
 
     const blockOf = (circuit: MoveFacts[], rounds: number): Block => {

@@ -33,7 +33,7 @@ function* intervals({ category, level, mainSlots }: Layout): Iterable<string> {
     if (slot.block.style === 'steady' && !jumps(slot)) continue;
     const { move, sec } = slot.step;
     if (sec > intervalSec) yield `${move.name} goes on for over ${intervalSec} s.`;
-    if (sec > workToRest * slot.restSec) yield `${move.name} has too little rest.`;
+    if (slot !== mainSlots[0] && sec > workToRest * slot.restSec) yield `${move.name} has too little rest.`;
   }
 }
 

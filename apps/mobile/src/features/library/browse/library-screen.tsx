@@ -1,0 +1,91 @@
+import type { Video } from '@coach/core/catalogue/video';
+import { filterVideos, isFiltering, NO_FILTERS, type Filters } from '@coach/core/library/filters';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { router, useScrollToTop } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Heart from 'lucide-react-native/icons/heart';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCatalogue } from '@/media/catalogue';
+import { usePlaysOffline } from '@/media/use-plays-offline';
+import { useOnline } from '@/services/use-online';
+import { useRecords } from '@/store/use-records';
+import { EmptyState } from '@/ui/empty-state';
+import { plural } from '@/ui/format';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { Stack } from '@/ui/stack';
+import { DownloadNote } from './download-note';
+import { FilterChips } from './filter-chips';
+import { SearchField } from './search-field';
+import { WorkoutGrid } from './workout-grid';
+
+/** The videos that pass her filters and, while she is offline, will play. */
+function useVideos(filters: Filters): Video[] {
+  const catalogue = useCatalogue();
+  const fit = useRecords((records) => records.fit);
+  const isOnline = useOnline();
+  const playsOffline = usePlaysOffline(fit);
+  const saved = useMemo(
+    () => (isOnline ? null : new Set(catalogue.videos.filter(playsOffline))),
+    [isOnline, catalogue, playsOffline],
+  );
+  return useMemo(
+    () => filterVideos(catalogue, filters, fit).filter((video) => saved?.has(video) ?? true),
+    [catalogue, filters, fit, saved],
+  );
+}
+
+export function LibraryScreen(): ReactNode {
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const videos = useVideos(filters);
+  const grid = useRef<LegendListRef>(null);
+  useScrollToTop(grid);
+
+  function filter(next: Filters): void {
+    setFilters(next);
+    void grid.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+  const clear = isFiltering(filters) ? () => filter(NO_FILTERS) : undefined;
+
+  const empty = clear ? (
+    <EmptyState
+      icon={SearchX}
+      title="No workouts match"
+      message="Try fewer words or fewer filters."
+      action={{ label: 'Clear filters', onPress: clear }}
+    />
+  ) : (
+    <EmptyState
+      icon={CloudOff}
+      title="Nothing is saved yet"
+      message="Connect once, and I’ll save the workouts for next time."
+    />
+  );
+
+  return (
+    <Screen
+      title="Library"
+      label={plural(videos.length, 'workout')}
+      action={<IconButton icon={Heart} label="Favourites" onPress={() => router.push('/favourites')} />}
+      scroll={false}
+    >
+      <SearchField query={filters.query} onChange={(query) => filter({ ...filters, query })} />
+      <WorkoutGrid
+        ref={grid}
+        videos={videos}
+        empty={empty}
+        header={
+          <Stack gap={12}>
+            <FilterChips
+              filters={filters}
+              onChange={filter}
+              onClear={videos.length > 0 ? clear : undefined}
+            />
+            <DownloadNote />
+          </Stack>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { prepareSearch } from '@coach/core/library/search';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { getCatalogue } from '@/media/catalogue';
+import { Field } from '@/ui/field';
+import { IconButton } from '@/ui/icon-button';
+
+interface Props {
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchField({ query, onChange }: Props): ReactNode {
+  return (
+    <Field
+      labelHidden
+      label="Search workouts or moves"
+      placeholder="Search workouts or moves"
+      role="searchbox"
+      icon={Search}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      value={query}
+      onFocus={() => prepareSearch(getCatalogue())}
+      onChangeText={onChange}
+      trailing={
+        query !== '' && (
+          <IconButton icon={X} variant="bare" label="Clear search" onPress={() => onChange('')} />
+        )
+      }
+    />
+  );
+}

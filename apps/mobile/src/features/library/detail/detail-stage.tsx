@@ -1,0 +1,43 @@
+import type { Video } from '@coach/core/catalogue/video';
+import type { Swap } from '@coach/core/cut/timeline';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButton } from '@/ui/back-button';
+import { CategoryBadge } from '@/ui/badge';
+import { IconButton } from '@/ui/icon-button';
+import { Inline } from '@/ui/stack';
+import { Stage } from '@/ui/stage';
+import { CoverStill } from '../cover-still';
+import { useFavourite } from '../favourites/use-favourite';
+
+export function HeartButton({ video }: { video: Video }): ReactNode {
+  const { favourite, add, remove } = useFavourite(video.id);
+  if (!favourite) return <IconButton icon={Heart} label="Add to favourites" onPress={add} />;
+  return <IconButton icon={Heart} filled color="brand" label="Remove from favourites" onPress={remove} />;
+}
+
+/** The top of Video Detail: the picture, under the way back and the heart. */
+export function DetailStage({ video, swaps }: { video: Video; swaps?: Swap[] }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Stage style={{ paddingTop: top }}>
+      <View style={[styles.picture, video.script && styles.coach]}>
+        <CoverStill video={video} swaps={swaps} />
+      </View>
+      <Inline justify="space-between" style={[styles.controls, { top: top + 12 }]}>
+        <BackButton />
+        <CategoryBadge category={video.category} />
+        <HeartButton video={video} />
+      </Inline>
+    </Stage>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '100%', aspectRatio: 16 / 9 },
+  // She stands clear of the badge, in a frame not so wide that a floor pose loses its top.
+  coach: { alignSelf: 'center', maxWidth: 330, aspectRatio: 1.4, marginTop: 40 },
+  controls: { position: 'absolute', left: 20, right: 20 },
+});

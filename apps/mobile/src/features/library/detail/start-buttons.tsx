@@ -1,0 +1,29 @@
+import type { Video } from '@coach/core/catalogue/video';
+import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { LiveButton } from '@/account/live-button';
+import { usePlaysOffline } from '@/media/use-plays-offline';
+import { useOnline } from '@/services/use-online';
+import { useRecords } from '@/store/use-records';
+import { Button } from '@/ui/button';
+
+export function StartButtons({ video, dayId }: { video: Video; dayId?: string }): ReactNode {
+  const playsOffline = usePlaysOffline(useRecords((records) => records.fit));
+  const isOnline = useOnline();
+  return (
+    <>
+      <Button
+        label="Start"
+        icon={Play}
+        iconFilled
+        disabled={!isOnline && !playsOffline(video)}
+        reason="Not saved on this device yet"
+        onPress={() =>
+          router.push({ pathname: '/player/[id]', params: { id: video.id, ...(dayId && { day: dayId }) } })
+        }
+      />
+      <LiveButton label="Do live with a friend" videoId={video.id} host />
+    </>
+  );
+}

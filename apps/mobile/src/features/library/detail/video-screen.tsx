@@ -1,0 +1,101 @@
+import type { Move } from '@coach/core/catalogue/move';
+import { isWorkout, type Video } from '@coach/core/catalogue/video';
+import { cut } from '@coach/core/cut/cut';
+import { outlineOf } from '@coach/core/cut/outline';
+import { equipmentFor } from '@coach/core/workout/equipment';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useCatalogue, useVideo } from '@/media/catalogue';
+import { usePlannedDay } from '@/planning/use-planned-day';
+import { useRecords } from '@/store/use-records';
+import { CATEGORY_LOOK } from '@/ui/category';
+import { useLayout } from '@/ui/layout';
+import { MissingWorkout } from '@/ui/missing-workout';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Sheet } from '@/ui/sheet';
+import { Stage } from '@/ui/stage';
+import { Text } from '@/ui/text';
+import { CoverStill } from '../cover-still';
+import { DetailStage, HeartButton } from './detail-stage';
+import { FilmDownload } from './film-download';
+import { FilmNotes, SwapNotes } from './fit-notes';
+import { LaterDayNote } from './later-day-note';
+import { MoveGuide } from './move-guide';
+import { MoveList } from './move-list';
+import { StartButtons } from './start-buttons';
+import { TwoPanes } from './two-panes';
+import { VideoFacts } from './video-facts';
+
+function VideoDetail({ video, dayId }: { video: Video; dayId?: string }): ReactNode {
+  const catalogue = useCatalogue();
+  const { size } = useLayout();
+  const fit = useRecords((records) => records.fit);
+  const planned = usePlannedDay(video.id, dayId);
+  const [shown, setShown] = useState<Move>();
+  const timeline = useMemo(
+    () => (isWorkout(video) ? cut(video, catalogue, { fit, targets: planned?.targets }) : undefined),
+    [video, catalogue, fit, planned],
+  );
+
+  const buttons = <StartButtons video={video} dayId={planned?.day.id} />;
+  const contents = (
+    <>
+      <VideoFacts
+        level={video.level}
+        durationSec={(timeline ?? video).durationSec}
+        equipment={timeline ? equipmentFor(timeline.segments.map(({ move }) => move)) : video.equipment}
+      />
+      {video.description !== '' && <Text color="muted">{video.description}</Text>}
+      {dayId !== undefined && !planned && <LaterDayNote dayId={dayId} />}
+      {timeline ? <SwapNotes swaps={timeline.swaps} /> : <FilmNotes video={video} />}
+      {timeline ? (
+        <MoveList passages={outlineOf(timeline, video.category)} onShow={setShown} />
+      ) : (
+        <FilmDownload video={video} />
+      )}
+    </>
+  );
+
+  if (size === 'laptop') {
+    const preview = shown ? (
+      <Section title={shown.name}>
+        <MoveGuide move={shown} />
+      </Section>
+    ) : (
+      <Stage radius="panel" style={{ aspectRatio: 4 / 3 }}>
+        <CoverStill video={video} swaps={timeline?.swaps} />
+      </Stage>
+    );
+    return (
+      <Screen
+        title={video.title}
+        label={CATEGORY_LOOK[video.category].label}
+        back
+        action={<HeartButton video={video} />}
+        scroll={false}
+      >
+        <TwoPanes list={contents} preview={preview} footer={buttons} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={video.title} hero={<DetailStage video={video} swaps={timeline?.swaps} />} footer={buttons}>
+      <Text variant="display" level={1}>
+        {video.title}
+      </Text>
+      {contents}
+      {shown && (
+        <Sheet title={shown.name} onClose={() => setShown(undefined)}>
+          <MoveGuide move={shown} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+export function VideoScreen(): ReactNode {
+  const { id, day } = useLocalSearchParams<{ id: string; day?: string }>();
+  const video = useVideo(id);
+  return video ? <VideoDetail key={id} video={video} dayId={day} /> : <MissingWorkout />;
+}

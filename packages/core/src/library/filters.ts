@@ -1,0 +1,43 @@
+import type { Catalogue } from '../catalogue/catalogue';
+import type { Category, Level } from '../catalogue/terms';
+import type { Video } from '../catalogue/video';
+import { suitabilityOf } from '../cut/suitability';
+import type { Fit } from '../profile/fit';
+import { searchVideos } from './search';
+
+export const DURATION_BANDS = ['under_20', '20_to_39', '40_and_over'] as const;
+export type DurationBand = (typeof DURATION_BANDS)[number];
+
+export interface Filters {
+  query: string;
+  /** Any of these. None means all. */
+  categories: Category[];
+  duration?: DurationBand;
+  level?: Level;
+  /** Only what needs no equipment that she lacks, and few swaps for her limits. */
+  suitsHer?: boolean;
+}
+
+export const NO_FILTERS: Filters = { query: '', categories: [] };
+
+export function isFiltering({ query, categories, duration, level, suitsHer }: Filters): boolean {
+  return query.trim() !== '' || categories.length > 0 || Boolean(duration ?? level ?? suitsHer);
+}
+
+/** By the whole minutes that a card shows, so that "20 min" is never under 20. */
+function bandOf({ durationSec }: Video): DurationBand {
+  const minutes = Math.round(durationSec / 60);
+  if (minutes < 20) return 'under_20';
+  return minutes < 40 ? '20_to_39' : '40_and_over';
+}
+
+export function filterVideos(catalogue: Catalogue, filters: Filters, fit: Fit): Video[] {
+  const { query, categories, duration, level, suitsHer } = filters;
+  return searchVideos(catalogue, query).filter(
+    (video) =>
+      (categories.length === 0 || categories.includes(video.category)) &&
+      (!level || video.level === level) &&
+      (!duration || bandOf(video) === duration) &&
+      (!suitsHer || suitabilityOf(video, catalogue.moveById, fit).suits),
+  );
+}
