@@ -1,13 +1,14 @@
 /** Turns each way of writing a foot into the numbers that are interpolated. */
 import { Quaternion, type Vector3 } from 'three';
 import { chain, DEG, relative, rotated, rotation, toSwingTwist, toTuple, turnToHeight, vec } from '../math';
-import { jointOf, localTo, SHIN, SIGN, THIGH, type Side, type Skeleton } from '../skeleton';
+import { jointOf, localTo, SIGN, THIGH, type Side, type Skeleton } from '../skeleton';
 import { abovePatch, boneOf, carriage, type Carrier } from './carrier';
 import { sided, sidedPlace } from './direction';
-import { ballOf, placeFoot, type Stance } from './foot';
+import { ballOf, type Stance } from './foot';
 import { alongBones, LEG, type Reach } from './ik';
 import {
   KNEE_HEIGHT,
+  kneelingStance,
   legAtClearance,
   placedLeg,
   reachingLeg,
@@ -49,10 +50,7 @@ function readPlaced(hip: Vector3, side: Side, spec: PlacedFoot): Reading {
     };
   }
   const knee = sidedPlace(side, spec.kneel, KNEE_HEIGHT);
-  const { ankle } = placeFoot({ ...angles, ball: [0, 0, 0] });
-  const behind = Math.sqrt(SHIN ** 2 - (ankle.y - knee.y) ** 2);
-  const ball = rotated([0, 0, -behind], rotation(0, angles.turn)).add(knee).sub(ankle);
-  const stance: Stance = { ...angles, ball: [ball.x, 0, ball.z] };
+  const stance = kneelingStance(knee, angles);
   return {
     leg: placedLeg(hip, stance, { at: knee }),
     fixed: { placed: 1, stance, kneeling: 1, knee: knee.toArray() },

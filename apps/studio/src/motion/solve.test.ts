@@ -154,3 +154,18 @@ test('a mirrored pose is the same pose seen in a mirror', () => {
     expect(one[bone].position.distanceTo(reflected)).toBeLessThan(1e-6);
   }
 });
+
+test('a hand does not jump when it leaves the mat at the top of a breath', () => {
+  const targets = resolve({ ...SITTING, hands: { floor: [0.22, 0], elbow: 'back' } }, 'pelvis');
+  targets.trunk.breath = 1;
+  const planted = solve(targets, 'pelvis').skeleton.handL.position;
+  targets.arms.L.carriedBy.room = 0.999;
+  expect(solve(targets, 'pelvis').skeleton.handL.position.distanceTo(planted)).toBeLessThan(0.002);
+});
+
+test('a knee stays put while its toes untuck', () => {
+  const kneeling = (heel: number): Pose => ({ at: [0, 0.465, 0], feet: { kneel: [0.085, 0], heel } });
+  for (const { shinL } of between(kneeling(80), kneeling(160))) {
+    expect(shinL.position.distanceTo(vec(0.085, 0.045, 0))).toBeLessThan(0.001);
+  }
+});
