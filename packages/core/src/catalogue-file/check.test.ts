@@ -34,7 +34,7 @@ describe('reads the same', () => {
   });
 
   test.each([
-    { id: ' sunrise ', title: 'Café Flow\u00a0', description: null },
+    { id: ' sunrise ', title: 'Café\u00a0 Flow\n', description: null },
     { level: 'Beginner ', category: ' YOGA', tags: ['Morning ', ''] },
     { durationSec: ' 900' },
     { equipment: ['Yoga mat', 'Dumbbell', 'dumbells'] },

@@ -13,7 +13,8 @@ const HINTS: Partial<Record<ReturnType<typeof printParseErrorCode>, string>> = {
   EndOfFileExpected: 'there is more after the ] that ends the list',
   UnexpectedEndOfString: 'a closing " is missing',
   InvalidEscapeCharacter: 'write / in place of \\',
-  InvalidSymbol: 'text needs straight double quotes (") around it',
+  InvalidSymbol: 'write a plain number, or text in straight double quotes (")',
+  InvalidCommentToken: 'the file cannot hold comments',
 };
 
 export const isRecord = (value: unknown): value is Record<string, unknown> =>

@@ -32,7 +32,12 @@ const list =
   (value) =>
     Array.isArray(value) ? [...new Set(value.flatMap(text(tidy)))].filter((item) => item !== '') : value;
 
+/** Pasted text brings line breaks and no-break spaces with it. */
+const oneLine = (typed: string): string => typed.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+
 const TIDY: Record<string, Tidy> = {
+  title: text(oneLine),
+  description: text(oneLine),
   category: text(plainWords),
   level: text(plainWords),
   durationSec: text((typed) => (/^\d+$/.test(typed) ? Number(typed) : typed)),
