@@ -9,7 +9,7 @@ import { scoreOf } from './rules/soft-rules';
 import { weekFaults } from './rules/week-faults';
 import { templateLineup } from './template';
 
-const STEPS = 700;
+const STEPS = 500;
 /** The loss of score that the first step may accept. It shrinks to nothing by the last. */
 const FIRST_LEEWAY = 0.5;
 

@@ -28,8 +28,8 @@ export function templateLineup(request: PlanRequest, brief: Brief): Lineup {
       slot &&
       bestOf(
         brief.poolOf(weekAt(index)),
-        (workout) => faultsWith(workout, index),
         (workout) => workout.role !== slot.role,
+        (workout) => faultsWith(workout, index),
         (workout) => workout.highImpact && request.age >= AGE.senior,
         (workout) => workoutsIn(lineup, weekAt(index)).includes(workout),
         (workout) => lineup.filter((earlier) => earlier === workout).length,

@@ -1,5 +1,5 @@
 import { CATEGORIES, type Category } from '@coach/core/catalogue/terms';
-import { plainWords } from '@coach/core/catalogue/words';
+import { searchVideos } from '@coach/core/library/search';
 import type { PlanDay, Schedule } from '@coach/core/plan/plan';
 import { isBarred } from '@coach/core/plan/refit';
 import { suggestionsFor } from '@coach/core/plan/suggestions';
@@ -42,9 +42,7 @@ export function SwapPicker({ schedule, day, onPick }: Props): ReactNode {
   const suggested = useMemo(() => suggestionsFor(schedule, day, fitting), [schedule, day, fitting]);
 
   const isSearching = query.trim() !== '';
-  const found = isSearching
-    ? fitting.catalogue.videos.filter(({ title }) => plainWords(title).includes(plainWords(query)))
-    : suggested;
+  const found = isSearching ? searchVideos(fitting.catalogue, query) : suggested;
   const videos = found.filter(
     (video) => (!category || video.category === category) && !isBarred(video, fitting),
   );

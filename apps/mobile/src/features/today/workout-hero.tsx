@@ -1,4 +1,5 @@
 import { isWorkout } from '@coach/core/catalogue/video';
+import { SHORTEST_SEC } from '@coach/core/cut/length';
 import type { Plan, PlanDay } from '@coach/core/plan/plan';
 import Feather from 'lucide-react-native/icons/feather';
 import Play from 'lucide-react-native/icons/play';
@@ -11,9 +12,6 @@ import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Columns } from '@/ui/columns';
 import { LEVEL_LABEL } from '@/ui/labels';
-
-/** No cut is shorter than this, so a workout this short has no "Shorter today". */
-const SHORTEST_SEC = 600;
 
 export function WorkoutHero({ plan, day }: { plan: Plan; day: PlanDay }): ReactNode {
   const [easier, setEasier] = useState(false);

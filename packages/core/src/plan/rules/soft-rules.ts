@@ -18,7 +18,7 @@ type SoftRule = (view: View) => number | null;
 export const MOST_DEMANDING_RUN = 3;
 const BALANCE_WORKOUTS = 3;
 /** A week's mean effort should rise by about this much, on its scale of ten. */
-const WEEKLY_RISE = { best: 0.15, leeway: 0.5 };
+const WEEKLY_RISE = { best: 0.15, leeway: 1 };
 const AMPLE_MOVES_A_WORKOUT = 3;
 
 const share = <T>(items: readonly T[], test: (item: T) => boolean): number | null =>
@@ -110,7 +110,7 @@ const SOFT_RULES: { rule: SoftRule; weight: number }[] = [
   { rule: daysSpreadOut, weight: 2 },
   { rule: shortDemandingRuns, weight: 2 },
   { rule: aRecoveryDay, weight: 2 },
-  { rule: cardioForHerGoal, weight: 5 },
+  { rule: cardioForHerGoal, weight: 10 },
   { rule: effortBuilds, weight: 5 },
   { rule: noRepeatInAWeek, weight: 16 },
   { rule: fewRepeats, weight: 10 },
@@ -118,7 +118,7 @@ const SOFT_RULES: { rule: SoftRule; weight: number }[] = [
   { rule: patternsInBalance, weight: 8 },
   { rule: aWorkoutReturns, weight: 5 },
   { rule: lowImpactFromSixty, weight: 10 },
-  { rule: balanceFromSixty, weight: 8 },
+  { rule: balanceFromSixty, weight: 12 },
   { rule: atHerLevel, weight: 6 },
   { rule: fillsHerTime, weight: 6 },
 ];
