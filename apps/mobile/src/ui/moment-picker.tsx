@@ -8,7 +8,7 @@ import { Chip } from './chip';
 import type { MomentPickerProps } from './moment-picker-props';
 import { useColors } from './theme';
 
-const clockTime = (moment: Date): string => moment.toTimeString().slice(0, 5);
+const hoursAndMinutes = (moment: Date): string => moment.toTimeString().slice(0, 5);
 /** A time needs some date to stand on, and no clock changes on this one. */
 const ANY_DAY = '2027-01-15';
 
@@ -20,7 +20,8 @@ export function MomentPicker({ label, mode, value, latest, onChange }: MomentPic
     mode,
     value: new Date(isDate ? `${value}T12:00:00` : `${ANY_DAY}T${value}:00`),
     maximumDate: latest === undefined ? undefined : new Date(`${latest}T23:59:59`),
-    onValueChange: (_: unknown, moment: Date) => onChange(isDate ? localDate(moment) : clockTime(moment)),
+    onValueChange: (_: unknown, moment: Date) =>
+      onChange(isDate ? localDate(moment) : hoursAndMinutes(moment)),
   };
 
   if (Platform.OS === 'ios') {

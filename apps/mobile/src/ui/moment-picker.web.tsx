@@ -3,6 +3,8 @@ import type { MomentPickerProps } from './moment-picker-props';
 import { SchemeContext, useColors } from './theme';
 import { RADIUS, TOUCH_TARGET, TYPE } from './tokens';
 
+const FIELD_HEIGHT = 50;
+
 /** The browser's own picker of a date or a time. */
 export function MomentPicker({ label, mode, value, latest, onChange }: MomentPickerProps): ReactNode {
   const colors = useColors();
@@ -22,7 +24,7 @@ export function MomentPicker({ label, mode, value, latest, onChange }: MomentPic
       onBlur={() => setIsHalfTyped(false)}
       style={{
         boxSizing: 'border-box',
-        minHeight: TOUCH_TARGET,
+        minHeight: mode === 'date' ? FIELD_HEIGHT : TOUCH_TARGET,
         paddingInline: 12,
         border: `1px solid ${colors.outline}`,
         borderRadius: RADIUS.field,

@@ -6,9 +6,10 @@ const FORMAT = 'coach-backup';
 /** A workout every day for fifty years, with its plans, comes to about half of this. */
 const MOST_MEGABYTES = 20;
 
-const envelopeSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() });
+const envelopeSchema = z.object({ format: z.literal(FORMAT), version: z.unknown().optional() });
 
 const backupSchema = envelopeSchema.extend({
+  version: z.literal(RECORDS_VERSION),
   createdAt: z.iso.datetime(),
   records: z.object({
     profile: SINGLES.profile,
@@ -34,23 +35,20 @@ export function writeBackup(records: Records, now: Date): string {
 const NOT_A_BACKUP =
   'That file isn’t a backup from this app. Look for one whose name starts with “coach-backup”.';
 
+const BROKEN = 'That backup is incomplete or damaged. It may have been cut short, or changed by another app.';
+
 function parseBackup(text: string): ReadBackup {
   if (text === '') return { problem: 'That file is empty. It may not have finished downloading.' };
   let json: unknown;
   try {
     json = JSON.parse(text);
   } catch {
-    const isOurs = text.startsWith('{') && text.includes(`"${FORMAT}"`);
-    return {
-      problem: isOurs
-        ? 'That backup is incomplete. It may have been cut short while it was copied.'
-        : NOT_A_BACKUP,
-    };
+    return { problem: text.includes(`"${FORMAT}"`) ? BROKEN : NOT_A_BACKUP };
   }
 
   const envelope = envelopeSchema.safeParse(json);
   if (!envelope.success) return { problem: NOT_A_BACKUP };
-  if (envelope.data.version > RECORDS_VERSION) {
+  if (Number(envelope.data.version) > RECORDS_VERSION) {
     return { problem: 'That backup is from a newer version of the app. Update the app, then restore it.' };
   }
 

@@ -72,3 +72,8 @@ test.each([
 ])('a day that is %s', (_, sketch, logs, isDone) => {
   expect(doneDates({ plans: [sketchedPlan(MONDAY, sketch)], logs }, MONDAY)).toEqual(isDone ? [MONDAY] : []);
 });
+
+test('after a flight, the same reminder is another instant', () => {
+  expect(instantsIn('Europe/London', '18:00', MONDAY)[0]).toBe('2027-01-10T18:00');
+  expect(instantsIn('Asia/Kolkata', '18:00', MONDAY)[0]).toBe('2027-01-10T12:30');
+});

@@ -26,12 +26,3 @@ export function weekOfReminders(known: Known): Reminder[] {
     );
   });
 }
-
-/** "5 days, 18:00" */
-export function summariseReminders(reminders: readonly Reminder[]): string {
-  const times = reminders.filter(({ enabled }) => enabled).map(({ time }) => time);
-  const [first] = times;
-  if (first === undefined) return 'No days';
-  const days = times.length === 1 ? '1 day' : `${times.length} days`;
-  return times.every((time) => time === first) ? `${days}, ${first}` : days;
-}

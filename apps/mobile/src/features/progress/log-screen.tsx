@@ -1,16 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactNode } from 'react';
-import { useRecordStore } from '@/store/use-records';
+import { useRecords } from '@/store/use-records';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { LogEditor } from './log-editor';
 
 export function LogScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const store = useRecordStore();
-  // Read once, so that a log she has just deleted is still in view as the screen slides away.
-  const [log] = useState(() => store.records().logs.find((candidate) => candidate.id === id));
+  const stored = useRecords(({ logs }) => logs.find((candidate) => candidate.id === id));
+  // A log that she has just deleted stays in view while the screen slides away.
+  const [opened] = useState(stored);
+  const log = stored ?? opened;
   if (log) return <LogEditor log={log} />;
   return (
     <Screen title="Your workout" back narrow>

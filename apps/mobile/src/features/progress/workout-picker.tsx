@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@coach/core/calendar/date';
 import type { Video } from '@coach/core/catalogue/video';
-import { plainWords } from '@coach/core/catalogue/words';
+import { searchVideos } from '@coach/core/library/search';
 import { likelyWorkouts } from '@coach/core/progress/likely-workouts';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
@@ -37,7 +37,7 @@ export function WorkoutPicker({ date, value, onChange }: Props): ReactNode {
   }
   const isSearching = query.trim() !== '';
   const found = isSearching
-    ? catalogue.videos.filter((video) => plainWords(video.title).includes(plainWords(query)))
+    ? searchVideos(catalogue, query)
     : likelyWorkouts(store.records(), date).flatMap((id) => catalogue.videoById.get(id) ?? []);
   return (
     <Stack gap={8}>

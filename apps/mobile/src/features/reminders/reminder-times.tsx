@@ -2,6 +2,7 @@ import { shortWeekdayName, weekdayName } from '@coach/core/calendar/format';
 import type { Reminder } from '@coach/core/records/reminder';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { clockTime } from '@/reminding/clock-time';
 import { useReminderSettings } from '@/reminding/use-reminder-settings';
 import { Button } from '@/ui/button';
 import { useLayout } from '@/ui/layout';
@@ -33,7 +34,7 @@ export function ReminderTimes(): ReactNode {
       {lastTime !== undefined && week.some(({ time }) => time !== lastTime) && (
         <Button
           variant="secondary"
-          label={`Use ${lastTime} for all my days`}
+          label={`Use ${clockTime(lastTime)} for all my days`}
           onPress={() => edit((reminder) => ({ ...reminder, time: lastTime }))}
         />
       )}
