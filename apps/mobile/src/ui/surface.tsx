@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GroundContext, useColors } from './theme';
 import { RADIUS, type RadiusName, type Space } from './tokens';
 
