@@ -41,7 +41,7 @@ export function OutsideRoom({ client, sessionId, hostedVideoId: videoId }: Props
       {over ? (
         <EmptyState icon={DoorClosed} title={WHY_OVER[over]}>
           {solo}
-          {over === 'expired' && videoId !== undefined && (
+          {over !== 'replaced' && videoId !== undefined && (
             <Button
               label="Make a new invite"
               onPress={() => router.replace({ pathname: '/live/host/[videoId]', params: { videoId } })}

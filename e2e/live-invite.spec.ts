@@ -1,0 +1,153 @@
+import { shippedCatalogue } from '@coach/core/test/media';
+import { becomeTrainee, followInvite, inviteCode, openLobby, press, signIn } from './support/live';
+import { onboard } from './support/onboarding';
+import { expect, test as base } from './support/test';
+
+const [video] = shippedCatalogue().videos;
+
+const test = base.extend({
+  phoneOf: ({ newContext }, provide) =>
+    provide(async (name) => {
+      const page = await (await newContext()).newPage();
+      await becomeTrainee(page, name);
+      return page;
+    }),
+  lobby: async ({ phoneOf, server }, provide) => {
+    const host = await phoneOf('Hana');
+    await provide({ host, code: await openLobby(host, server.inbox, video.id) });
+  },
+});
+
+const expectSeated = (guest) => expect(guest.getByText('Hana', { exact: true })).toBeVisible();
+
+async function typeCode(guest, code) {
+  await guest.getByRole('textbox', { name: 'Invite code' }).fill(code);
+  await press(guest, 'Join');
+}
+
+test('acceptance 11: an expired code shows "Invite not valid"', async ({
+  lobby: { host, code },
+  phoneOf,
+  server,
+}) => {
+  await server.database.query(
+    "update live_sessions set invite_expires_at = invite_expires_at - interval '15 minutes' where code = $1",
+    [code],
+  );
+  const guest = await phoneOf('Gita');
+  await guest.goto('/live');
+  await press(guest, 'I have a code');
+  await signIn(guest, server.inbox);
+  await typeCode(guest, code);
+  await expect(guest.getByText('Invite not valid')).toBeVisible();
+
+  await test.step('a new invite works, however it is typed', async () => {
+    await host.goto(`/live/host/${video.id}`);
+    const fresh = (await inviteCode(host)).toLowerCase();
+    await typeCode(guest, ` ${fresh.slice(0, 3)} ${fresh.slice(3)} `);
+    await expectSeated(guest);
+  });
+});
+
+test('a link survives onboarding and sign-in, and a third woman finds the session full', async ({
+  lobby: { host, code },
+  page,
+  phoneOf,
+  server,
+}) => {
+  await expect(host.getByRole('button', { name: 'Start together' })).toBeDisabled();
+  await expect(host.getByText('Waiting for your friend to join')).toBeVisible();
+  const lobbyUrl = host.url();
+  await host.goto('about:blank');
+
+  await page.goto(`/join/${code}`);
+  await onboard(page);
+  await signIn(page, server.inbox);
+  await page.getByRole('textbox', { name: 'Your name' }).fill('<b>Gita</b>');
+  await press(page, 'Continue');
+  await expectSeated(page);
+
+  await host.goto(lobbyUrl);
+  await expect(host.getByText('<b>Gita</b>')).toBeVisible();
+
+  const third = await phoneOf('Third');
+  await followInvite(third, server.inbox, code);
+  await expect(third.getByText('Session full')).toBeVisible();
+
+  await test.step('the host removes her guest and gets a new code', async () => {
+    await press(host, 'Remove <b>Gita</b>');
+    await press(host, 'Remove');
+    await expect(page.getByText('The host closed your place in this session')).toBeVisible();
+    await expect.poll(() => inviteCode(host)).not.toBe(code);
+  });
+});
+
+test('a recent partner is invited in the app, until she removes the host', async ({
+  lobby: { host, code },
+  phoneOf,
+  server,
+}) => {
+  const guest = await phoneOf('Gita');
+  await followInvite(guest, server.inbox, code);
+  await expectSeated(guest);
+  await press(host, 'Back');
+  await press(host, 'Cancel session');
+  await press(guest, 'Go to Today');
+
+  await host.goto(`/video/${video.id}`);
+  await press(host, 'Do live with a friend');
+  await press(host, 'Invite Gita');
+  await expect(guest.getByText('Hana invited you to train')).toBeVisible();
+  await press(guest, 'Join');
+  await expectSeated(guest);
+
+  await guest.goto('/live');
+  await press(guest, 'Remove Hana');
+  await press(guest, 'Remove');
+  await expect(guest.getByText('Recent partners')).toBeHidden();
+  const partners = host.waitForResponse('**/v1/partners');
+  await host.goto('/live');
+  expect(await (await partners).json()).toEqual({ partners: [] });
+});
+
+test('a guest joins by scanning the QR code, and calls no other host to read it', async ({
+  lobby: { host },
+  phoneOf,
+  server,
+}) => {
+  const qrCode = await host.getByRole('img', { name: 'QR code of the invite link' }).screenshot();
+  const guest = await phoneOf('Gita');
+  const elsewhere = [];
+  await guest.route(
+    (url) => url.origin !== server.url,
+    (route) => elsewhere.push(route.request().url()) && route.abort(),
+  );
+  // A camera that is pointed at the host's screen.
+  await guest.addInitScript(
+    (png) => {
+      navigator.mediaDevices.getUserMedia = async () => {
+        const picture = await createImageBitmap(new Blob([Uint8Array.from(png)]));
+        const canvas = Object.assign(document.createElement('canvas'), { width: 492, height: 492 });
+        setInterval(() => canvas.getContext('2d').drawImage(picture, 0, 0, 492, 492), 100);
+        return canvas.captureStream();
+      };
+    },
+    [...qrCode],
+  );
+
+  await guest.goto('/join');
+  await signIn(guest, server.inbox);
+  await press(guest, 'Scan her QR code');
+  await expectSeated(guest);
+  expect(elsewhere).toEqual([]);
+});
+
+test('offline, the Live buttons say "Needs internet"', async ({ page, context }) => {
+  await becomeTrainee(page, 'Hana');
+  await page.goto(`/video/${video.id}`);
+  const live = page.getByRole('button', { name: 'Do live with a friend' });
+  await expect(live).toBeEnabled();
+  await context.setOffline(true);
+  await expect(live).toBeDisabled();
+  await expect(page.getByText('Needs internet')).toBeVisible();
+});
