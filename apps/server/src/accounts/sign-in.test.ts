@@ -186,6 +186,13 @@ describe('sign-in is unavailable, and comes back,', () => {
     expect(await isSignedIn((await signIn(server, email)).token)).toBe(true);
   });
 
+  test('when the mail server answers the door and then says nothing', async () => {
+    server.toMail.silence();
+    expect(await askForCode(email)).toEqual(UNAVAILABLE);
+    server.toMail.mend();
+    expect(await askForCode(email)).toEqual({ status: 204 });
+  });
+
   test('without the database, while the catalogue is still served', async () => {
     server.toDatabase.cut();
     expect(await askForCode(email)).toEqual(UNAVAILABLE);

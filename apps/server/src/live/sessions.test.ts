@@ -168,6 +168,16 @@ test('a removed guest has no way back in, and another can take the seat', async 
   expect((await sockets.host.next('join')).partner).toMatchObject({ status: 'active', count: 0 });
 });
 
+test('a lobby that nobody joined in time is closed when its rows are next read', async () => {
+  const { hana, session } = await lobby();
+  const socket = await enterRoom(url, hana, session.id);
+  clock.advance(LIVE_TIMING.inviteMs);
+  // A reconnection reads them at once, which spares the test the half-minute round.
+  server.toDatabase.cut();
+  server.toDatabase.mend();
+  expect(await socket.closed).toBe(FINAL_CLOSE_CODES.expired);
+});
+
 test('a session that nobody ends is over after six hours, and purged', async () => {
   const { gita, session } = await lobby();
   await join(url, gita, session.code);
