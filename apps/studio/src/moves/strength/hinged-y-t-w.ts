@@ -28,6 +28,6 @@ export const move = defineMove({
   },
   steps: (['y', 't', 'w'] as const).flatMap((letter) => [
     { to: letter, seconds: 0.85, hold: 0.25 },
-    { to: 'hang', seconds: 0.9 },
+    { to: 'hang' as const, seconds: 0.9 },
   ]),
 });
