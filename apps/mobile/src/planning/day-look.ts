@@ -31,9 +31,11 @@ export function lookOf(day: PlanDay, today: CalendarDate): DayLook {
   return day.status === 'pending' && day.date === today ? LOOKS.today : LOOKS[day.status];
 }
 
-/** "3 sets of 12", on a strength day. */
+/** "3 sets of 12", on a strength day. It stays on one line. */
 export function targetsLabel({ targetSets, targetReps }: PlanDay): string | undefined {
-  return targetSets && targetReps ? `${plural(targetSets, 'set')} of ${targetReps}` : undefined;
+  return targetSets && targetReps
+    ? `${plural(targetSets, 'set')} of ${targetReps}`.replaceAll(' ', '\u00a0')
+    : undefined;
 }
 
 /** "30 min · Intermediate", from whichever facts there are. */

@@ -38,7 +38,7 @@ export function Hero({ label, title, facts, video, picture, link, action, childr
           <Text variant="label">{label}</Text>
           {video && <CategoryBadge category={video.category} />}
         </Inline>
-        <View style={[styles.still, size !== 'phone' && styles.tallStill]}>
+        <View style={[styles.still, size === 'laptop' && styles.tallStill]}>
           {picture ?? <VideoStill video={video} />}
         </View>
         {link && <Touchable role="link" aria-label={link.label} onPress={link.onPress} style={styles.link} />}

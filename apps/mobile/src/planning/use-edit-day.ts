@@ -1,10 +1,20 @@
+import { currentSchedule } from '@coach/core/plan/days';
 import { edited, ruleBroken, type Edit } from '@coach/core/plan/edits';
 import type { PlanDay, Schedule } from '@coach/core/plan/plan';
-import type { Fault } from '@coach/core/plan/rules/fault';
+import { useRecordStore } from '@/store/use-records';
+import type { Action } from '@/ui/note';
 import { showToast } from '@/ui/toast';
 import { useFitting } from './use-fitting';
 import { useChangeSchedule } from './use-schedule';
 import { useToday } from './use-today';
+
+/** A gentle word on an edit that broke a hard rule. */
+export interface Remark {
+  message: string;
+  undo: Action;
+  /** The plan that it is about. */
+  schedule: Schedule;
+}
 
 const CONFIRMATIONS: Record<Edit['type'], string> = {
   swap: 'Plan updated',
@@ -16,25 +26,26 @@ const CONFIRMATIONS: Record<Edit['type'], string> = {
   unskip: 'Workout put back',
 };
 
-/** Applies her edit to a day and offers to undo it. Gives back the hard rule that it broke, if any. */
-export function useEditDay(): (day: PlanDay, edit: Edit) => Fault | undefined {
+const toastRemark = ({ message, undo }: Remark): void => showToast(message, undo);
+
+/** Applies her edit to a day, and confirms it with a way to undo it. */
+export function useEditDay(): (day: PlanDay, edit: Edit, onRemark?: (remark: Remark) => void) => void {
+  const { records } = useRecordStore();
   const changeSchedule = useChangeSchedule();
   const fitting = useFitting();
   const today = useToday();
 
-  const restore = (before: Schedule): boolean =>
-    changeSchedule((current) => (current.plan.id === before.plan.id ? before : current));
+  return (day, edit, onRemark = toastRemark) => {
+    const before = currentSchedule(records().plans);
+    changeSchedule((current) => edited(current, day.id, edit, today, fitting));
+    const after = currentSchedule(records().plans);
+    if (!before || !after || after === before) return;
 
-  return (day, edit) => {
-    let step: { before: Schedule; after: Schedule } | undefined;
-    const saved = changeSchedule((before) => {
-      step = { before, after: edited(before, day.id, edit, today, fitting) };
-      return step.after;
-    });
-    if (!saved || !step) return undefined;
-
-    const { before, after } = step;
-    showToast(CONFIRMATIONS[edit.type], { label: 'Undo', onPress: () => restore(before) });
-    return ruleBroken(before, after, fitting);
+    const restore = (current: Schedule): Schedule => (current.plan.id === before.plan.id ? before : current);
+    const undo = { label: 'Undo', onPress: () => changeSchedule(restore) };
+    const fault = ruleBroken(before, after, fitting);
+    if (fault)
+      onRemark({ message: `${fault.message} It’s your plan, so your change stands.`, undo, schedule: after });
+    else showToast(CONFIRMATIONS[edit.type], undo);
   };
 }

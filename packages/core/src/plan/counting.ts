@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendar/date';
 import { withLog, type WorkoutLog } from '../records/log';
-import { dayOn, daysOfWeek, weekStart } from './days';
+import { currentSchedule, dayOn, daysOfWeek, weekStart } from './days';
 import type { PlanDay, Schedule } from './plan';
 import { withStatuses } from './statuses';
 
@@ -24,7 +24,8 @@ export function dayFor(
   date: CalendarDate,
   dayId?: string,
 ): DayMatch | undefined {
-  const schedule = plans.filter((each) => dayOn(each, date)).at(-1);
+  const covering = plans.filter((each) => dayOn(each, date));
+  const schedule = currentSchedule(covering) ?? covering.at(-1);
   const own = schedule && dayOn(schedule, date);
   if (!own) return undefined;
 

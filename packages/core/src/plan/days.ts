@@ -11,6 +11,9 @@ export const daysOfWeek = ({ days }: Schedule, week: number): PlanDay[] =>
 export const dayOn = ({ days }: Schedule, date: CalendarDate): PlanDay | undefined =>
   days.find((day) => day.date === date);
 
+export const workoutsAfter = ({ days }: Schedule, date: CalendarDate): PlanDay[] =>
+  days.filter((day) => day.date > date && day.videoId && day.status === 'pending');
+
 export const countOf = (days: readonly PlanDay[], status: PlanDay['status']): number =>
   days.filter((day) => day.status === status).length;
 

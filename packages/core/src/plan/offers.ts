@@ -16,7 +16,7 @@ import type { Fitting } from './rules/brief';
 import { pickedUp, withNewPlan } from './succession';
 
 /** The first workout that she has missed since she last trained, if that was a week or more ago. */
-function stoppedAt(
+export function stoppedAt(
   { days }: Schedule,
   logs: readonly WorkoutLog[],
   today: CalendarDate,

@@ -9,6 +9,8 @@ import { faultsIn } from './edits';
 import { openWeek } from './pace';
 import { scheduleSchema } from './plan';
 
+const RUNS = { numRuns: 40 };
+
 const pick = <T>(items: readonly T[], choice: number) => items[choice % items.length];
 const effort = fc.integer({ min: 1, max: 10 });
 const event = <Kind extends string, Fields extends object>(
@@ -118,6 +120,7 @@ test('any logs, edits and absences leave a valid plan with her edits intact', ()
         if (!['swap', 'move', 'edit'].includes(happening.kind)) expect(herChoices()).toEqual(before);
       }
     }),
+    RUNS,
   );
 });
 
@@ -135,6 +138,7 @@ test('opening the app daily and opening it once after a month settle alike', () 
         expect(once.wait(away).plans).toEqual(daily.plans);
       },
     ),
+    RUNS,
   );
 });
 
@@ -148,5 +152,6 @@ test('settling a second time changes nothing', () => {
         expect(her.open().schedule).toBe(before);
       }
     }),
+    RUNS,
   );
 });

@@ -35,16 +35,17 @@ export function explanationOf(plan: Plan, week: number, fit: Fit): Explanation |
   if (step > 0) return { trend: 'up', text: `${opening}, so I added a few reps.` };
   if (step < 0) return { trend: 'down', text: `${opening}, so this one is lighter.` };
   const isLightest = tenthsOfWeek(plan, week, fit) === TENTHS.min;
-  return { trend: 'level', text: `${opening}, so this one stays ${isLightest ? 'light' : 'the same'}.` };
+  return { trend: 'level', text: `${opening}. This one stays ${isLightest ? 'light' : 'the same'}.` };
 }
 
 /** Tells her of the caps that pregnancy or a recent birth puts on her plan. */
-export function capsExplanation({ trainee }: Plan, fit: Fit): string | undefined {
+export function capsExplanation({ trainee, manuallyEdited }: Plan, fit: Fit): string | undefined {
   const caps = capsOf(fit);
   if (!caps.cause) return undefined;
   const when = caps.cause === 'pregnant' ? 'While you’re pregnant' : 'While you recover from birth';
   const level =
     levelRank(trainee.fitnessLevel) > levelRank(caps.level) ? `keep to ${caps.level} workouts, ` : '';
   const length = trainee.minutesPerSession > caps.minutes ? `plan ${caps.minutes} minutes at most, ` : '';
-  return `${when}, I ${level}${length}add no extra reps and include pelvic-floor work every week.`;
+  const edits = manuallyEdited ? ' Days that you changed yourself stay as you set them.' : '';
+  return `${when}, I ${level}${length}add no extra reps and include pelvic-floor work every week.${edits}`;
 }

@@ -90,7 +90,7 @@ test('a plan that is up to date is left as the very same object', () => {
   expect(her.open().schedule).toBe(before);
 });
 
-test('of two active plans, as a restore can leave, the newer stays', () => {
+test('of two active plans the newer stays', () => {
   const her = new Diary().wait(3);
   her.open({ plans: [...her.plans, aSchedule(her.fitting.catalogue, her.profile, her.today)] });
   expect(her.plans.map(({ plan, days }) => [plan.status, days.length])).toEqual([

@@ -48,7 +48,7 @@ export function settled(
   return refitted(withStatuses(schedule, logs, today), fitting);
 }
 
-/** All her plans, up to date. A restored backup can bring a second active plan, and then the newer one stays. */
+/** All her plans, up to date. A write that was cut short can leave two active plans, and then the newer one stays. */
 export function plansSettled(
   plans: readonly Schedule[],
   logs: readonly WorkoutLog[],

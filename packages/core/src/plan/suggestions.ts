@@ -10,14 +10,17 @@ export function suggestionsFor({ plan, days }: Schedule, day: PlanDay, fitting: 
   const brief = herBrief(plan, fitting);
   const lineup = lineupOf(days, fitting.catalogue);
   const taken = workoutsIn(lineup, day.week).map(({ video }) => video);
+  const index = days.indexOf(day);
 
-  return brief
+  const ranked = brief
     .poolOf(day.week)
     .filter(({ video }) => !taken.includes(video))
     .map((workout) => ({
       video: workout.video,
-      faults: mixFaults(withWorkout(lineup, days.indexOf(day), workout), day.week, brief).length,
+      faults: mixFaults(withWorkout(lineup, index, workout), day.week, brief).length,
+      unlike: Number(workout.category !== lineup[index]?.category),
+      level: levelRank(workout.video.level),
     }))
-    .sort((a, b) => a.faults - b.faults || levelRank(b.video.level) - levelRank(a.video.level))
-    .map(({ video }) => video);
+    .sort((a, b) => a.faults - b.faults || a.unlike - b.unlike || b.level - a.level);
+  return ranked.map(({ video }) => video);
 }

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@coach/core/calendar/date';
 import { dayOn, daysOfWeek } from '@coach/core/plan/days';
+import { isEditable } from '@coach/core/plan/edits';
 import { openWeek } from '@coach/core/plan/pace';
 import type { Schedule } from '@coach/core/plan/plan';
 import type { ReactNode } from 'react';
@@ -7,7 +8,9 @@ import { LiveButton } from '@/account/live-button';
 import { CapsNote } from '@/planning/caps-note';
 import { ReasonNote } from '@/planning/reason-note';
 import { Columns } from '@/ui/columns';
+import { useLayout } from '@/ui/layout';
 import { Stack } from '@/ui/stack';
+import { ComingUp } from './coming-up';
 import { DayOffHero } from './day-off-hero';
 import { DoneHero } from './done-hero';
 import { MakeUpCard } from './make-up-card';
@@ -25,9 +28,11 @@ export function ActivePlan({ schedule, today }: Props): ReactNode {
   const day = dayOn(schedule, today);
   const week = day?.week ?? openWeek(plan);
   const days = daysOfWeek(schedule, week);
-  const lastMissed = days.filter(({ status }) => status === 'missed').at(-1);
-  const isDue = day?.videoId !== undefined && day.status === 'pending';
+  const isWide = useLayout().size !== 'phone';
   const isDone = day?.status === 'done';
+  const isDue = day?.videoId !== undefined && !isDone && day.status !== 'skipped';
+  const missed = days.filter((each) => each.status === 'missed' && isEditable(plan, each)).at(-1);
+  const makeUp = missed && <MakeUpCard plan={plan} day={missed} />;
 
   return (
     <>
@@ -41,9 +46,11 @@ export function ActivePlan({ schedule, today }: Props): ReactNode {
           <LiveButton label="Train with a friend" videoId={isDue ? day.videoId : undefined} />
         </Stack>
         <Stack gap={12}>
+          {!isDue && makeUp}
           <WeekCard days={days} today={today} />
-          {lastMissed && <MakeUpCard plan={plan} day={lastMissed} />}
+          {isDue && makeUp}
           <CapsNote plan={plan} />
+          {isWide && isDue && <ComingUp schedule={schedule} today={today} />}
         </Stack>
       </Columns>
     </>

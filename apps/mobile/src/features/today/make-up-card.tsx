@@ -1,7 +1,6 @@
 import { weekdayOf } from '@coach/core/calendar/date';
 import { weekdayName } from '@coach/core/calendar/format';
 import type { Plan, PlanDay } from '@coach/core/plan/plan';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { playDay } from '@/planning/routes';
 import { useEditDay } from '@/planning/use-edit-day';
@@ -20,7 +19,7 @@ export function MakeUpCard({ plan, day }: { plan: Plan; day: PlanDay }): ReactNo
       </Text>
       <WorkoutRow plan={plan} day={day} when={`From ${weekdayName(weekdayOf(day.date))}`} />
       <Columns min={110}>
-        <Button variant="secondary" label="Make it up" icon={Play} onPress={() => playDay(day)} />
+        <Button variant="secondary" label="Make it up" onPress={() => playDay(day)} />
         <Button variant="secondary" label="Skip" onPress={() => editDay(day, { type: 'skip' })} />
       </Columns>
     </Surface>

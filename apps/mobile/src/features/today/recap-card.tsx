@@ -1,10 +1,11 @@
 import type { Level } from '@coach/core/catalogue/terms';
-import { levelEarned } from '@coach/core/plan/offers';
+import { levelEarned, stoppedAt } from '@coach/core/plan/offers';
 import type { Schedule } from '@coach/core/plan/plan';
 import { recapOf } from '@coach/core/plan/recap';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import type { Generation } from '@/planning/use-generation';
+import { useToday } from '@/planning/use-today';
 import { useRecords } from '@/store/use-records';
 import { Button } from '@/ui/button';
 import { Columns } from '@/ui/columns';
@@ -12,6 +13,11 @@ import { Medallion } from '@/ui/medallion';
 import { Stat } from '@/ui/stat';
 import { Surface } from '@/ui/surface';
 import { Text } from '@/ui/text';
+
+const WORDS = {
+  finished: { title: 'That was your four weeks', next: 'Start my next plan' },
+  back: { title: 'Welcome back', next: 'Pick up from today' },
+};
 
 /** The end of a plan, and the way into the next. */
 export function RecapCard({
@@ -24,9 +30,11 @@ export function RecapCard({
   const profile = useRecords((records) => records.profile);
   const fit = useRecords((records) => records.fit);
   const logs = useRecords((records) => records.logs);
+  const today = useToday();
   if (!profile) return null;
 
   const { done, planned, minutes, summary } = recapOf(schedule, logs, fit);
+  const words = stoppedAt(schedule, logs, today) ? WORDS.back : WORDS.finished;
   const earned = levelEarned(schedule.plan, fit);
   const nextLevel = earned === profile.fitnessLevel ? undefined : earned;
   const startAt = (fitnessLevel: Level): void =>
@@ -36,7 +44,7 @@ export function RecapCard({
     <Surface radius="panel" padding={20} gap={12}>
       <Medallion of={Flag} />
       <Text variant="title" level={2}>
-        That was your four weeks
+        {words.title}
       </Text>
       <Text color="muted">{summary}</Text>
       <Columns min={120}>
@@ -46,7 +54,7 @@ export function RecapCard({
       {nextLevel && <Button label={`Move up to ${nextLevel}`} onPress={() => startAt(nextLevel)} />}
       <Button
         variant={nextLevel ? 'secondary' : 'primary'}
-        label={nextLevel ? 'Carry on as I am' : 'Start my next plan'}
+        label={nextLevel ? 'Carry on as I am' : words.next}
         onPress={() => startAt(profile.fitnessLevel)}
       />
     </Surface>
