@@ -30,7 +30,7 @@ export const move = defineMove({
   poses: {
     low: { at: [0, 0.89, 0.03], pelvis: { pitch: 3 }, feet: foot(0.075, { heel: 7 }), hands: turning(1, 0) },
     rising: { at: [0, 0.955, 0.04], feet: foot(0.075, { heel: 28 }), hands: turning(0, 1) },
-    air: { at: [0, 1.015, 0.04], feet: foot(0.075, { heel: 32, lift: 0.06 }), hands: turning(-1, 0) },
+    air: { at: [0, 1.015, 0.04], feet: { flex: 10, turn: 6, bend: 15, point: 24 }, hands: turning(-1, 0) },
     landing: { at: [0, 0.955, 0.04], feet: foot(0.075, { heel: 28 }), hands: turning(0, -1) },
   },
   steps: [...HOP, ...HOP],

@@ -1,8 +1,9 @@
+import type { Foot } from '../../motion/types';
 import { defineMove } from '../define';
 import { reaching } from '../shared/arms';
 import { foot, FROM_THE_CORNER, SQUAT_STANCE, squatting } from '../shared/standing';
 
-const onToes = (lift: number) => foot(0.21, { heel: 18 + 100 * lift, turn: 18, lift });
+const IN_THE_AIR: Foot = { flex: 9, spread: 8, turn: 16, bend: 12, point: 30 };
 
 export const move = defineMove({
   cues: ['Land softly, hips back', 'Knees follow your toes', 'Swing your arms to lift'],
@@ -16,15 +17,21 @@ export const move = defineMove({
   poses: {
     low: { ...squatting(0.78), feet: SQUAT_STANCE, hands: reaching(-42) },
     driving: { ...squatting(0.3), hands: reaching(22) },
-    takeOff: { at: [0, 0.927, 0.02], pelvis: { pitch: 7 }, head: {}, feet: onToes(0), hands: reaching(62) },
+    takeOff: {
+      at: [0, 0.94, 0.02],
+      pelvis: { pitch: 7 },
+      head: {},
+      feet: { ...SQUAT_STANCE, heel: 24 },
+      hands: reaching(62),
+    },
     rising: {
       at: [0, 1.1, 0.035],
       pelvis: { pitch: 3 },
       head: {},
-      feet: onToes(0.135),
+      feet: IN_THE_AIR,
       hands: reaching(90),
     },
-    top: { at: [0, 1.15, 0.04], pelvis: { pitch: 2 }, head: {}, feet: onToes(0.18), hands: reaching(100) },
+    top: { at: [0, 1.15, 0.04], pelvis: { pitch: 2 }, head: {}, feet: IN_THE_AIR, hands: reaching(100) },
   },
   steps: [
     { to: 'driving', seconds: 0.28, pass: true },

@@ -16,7 +16,7 @@ export const move = defineMove({
     0.6,
     {
       together: { at: [0, 0.9, 0.015], footL: foot(0.08), footR: foot(0.08, { heel: 8 }) },
-      tap: { at: [-0.025, 0.86, -0.01], footL: foot(0.48, { heel: 28, turn: 18 }), footR: foot(0.08) },
+      tap: { at: [-0.025, 0.86, -0.01], footL: foot(0.455, { heel: 28, turn: 18 }), footR: foot(0.08) },
     },
     (time) => ({ pelvis: { pitch: swaying(time, 1, 6) }, hands: sideways(swaying(time, 13, 165)) }),
   ),
