@@ -38,7 +38,7 @@ export function LogFields({ form }: { form: LogForm }): ReactNode {
       </Section>
       <EffortPicker value={draft.effort} onChange={(effort) => set({ effort })} />
       <Stack gap={12}>
-        <Columns gap={12} min={165}>
+        <Columns gap={12} min={152}>
           <Field
             label="Reps"
             optional

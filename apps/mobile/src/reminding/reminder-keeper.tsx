@@ -2,9 +2,10 @@ import { REMINDER_TEXT } from '@coach/core/reminders/schedule';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState, View } from 'react-native';
+import { AppState } from 'react-native';
 import { useServices } from '@/services/services';
 import { Note } from '@/ui/note';
+import { Surface } from '@/ui/surface';
 import { TopBanner } from '@/ui/top-banner';
 import { reconcileReminders } from './reconcile';
 import { noteFailure, notePermission, useReminderStatus } from './reminder-status';
@@ -54,11 +55,11 @@ export function ReminderKeeper(): ReactNode {
   if (!isDue) return null;
   return (
     <TopBanner>
-      <View role="alert">
+      <Surface role="alert" tone="deep" padding={0}>
         <Note icon={Bell} action={{ label: 'Got it', onPress: () => setIsDue(false) }}>
           {REMINDER_TEXT.title}. {REMINDER_TEXT.body}
         </Note>
-      </View>
+      </Surface>
     </TopBanner>
   );
 }

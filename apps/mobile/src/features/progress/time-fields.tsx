@@ -9,7 +9,7 @@ import type { TimeForm } from './use-time-form';
 export function TimeFields({ form }: { form: TimeForm }): ReactNode {
   const { draft, problems, today, set } = form;
   return (
-    <Columns gap={12} min={165}>
+    <Columns gap={12} min={160}>
       <Stack gap={4}>
         <Text variant="label">Date</Text>
         <MomentPicker

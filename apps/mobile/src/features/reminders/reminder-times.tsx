@@ -5,11 +5,13 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { clockTime } from '@/reminding/clock-time';
 import { useReminderSettings } from '@/reminding/use-reminder-settings';
 import { Button } from '@/ui/button';
-import { useLayout } from '@/ui/layout';
 import { MomentPicker } from '@/ui/moment-picker';
 import { RowGroup } from '@/ui/row-group';
 import { Inline } from '@/ui/stack';
 import { SwitchRow } from '@/ui/switch-row';
+
+/** The least window in which "Wednesday", its switch and its time share a line. */
+const FULL_NAMES_WIDTH = 375;
 
 export function ReminderTimes(): ReactNode {
   const { week, edit } = useReminderSettings();
@@ -48,16 +50,17 @@ interface DayProps {
 }
 
 function DayRow({ reminder, onChange }: DayProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = width / fontScale < FULL_NAMES_WIDTH;
   const day = weekdayName(reminder.weekday);
   return (
     <Inline wrap style={styles.day}>
       <SwitchRow
-        title={useLayout().cramped ? shortWeekdayName(reminder.weekday) : day}
+        title={cramped ? shortWeekdayName(reminder.weekday) : day}
         aria-label={day}
         on={reminder.enabled}
         onChange={(enabled) => onChange({ enabled })}
-        style={[styles.toggle, { flexBasis: 110 * fontScale }]}
+        style={[styles.toggle, { flexBasis: (cramped ? 96 : 150) * fontScale }]}
       />
       <MomentPicker
         label={`${day} time`}
