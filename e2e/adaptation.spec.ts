@@ -81,7 +81,7 @@ test('at midnight with the app open the day is missed, and she can make it up or
   await page.clock.fastForward(DAY_MS);
   await expect(page.getByRole('heading', { name: 'Rest day' })).toBeVisible();
   await page.getByRole('button', { name: 'Make it up' }).click();
-  await expect(page).toHaveURL(`/player/${schedule.days[1].videoId}?day=${schedule.days[1].id}`);
+  await expect(page).toHaveURL(`/player?day=${schedule.days[1].id}&resume=1#${schedule.days[1].videoId}`);
 });
 
 test('after two steady weeks she can take a step up', async ({ page }) => {

@@ -94,7 +94,7 @@ test('a recent partner is invited in the app, until she removes the host', async
   await press(host, 'Cancel session');
   await press(guest, 'Go to Today');
 
-  await host.goto(`/video/${video.id}`);
+  await host.goto(`/video#${video.id}`);
   await press(host, 'Do live with a friend');
   await press(host, 'Invite Gita');
   await expect(guest.getByText('Hana invited you to train')).toBeVisible();
@@ -144,7 +144,7 @@ test('a guest joins by scanning the QR code, and calls no other host to read it'
 
 test('offline, the Live buttons say "Needs internet"', async ({ page, context }) => {
   await becomeTrainee(page, 'Hana');
-  await page.goto(`/video/${video.id}`);
+  await page.goto(`/video#${video.id}`);
   const live = page.getByRole('button', { name: 'Do live with a friend' });
   await expect(live).toBeEnabled();
   await context.setOffline(true);

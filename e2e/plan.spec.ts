@@ -64,7 +64,7 @@ test('Today shows the length that Shorter and Easier give, and starts that cut',
   await page.getByRole('checkbox', { name: 'Easier today' }).check();
   await page.getByRole('button', { name: 'Start' }).click();
   const [{ id, videoId }] = schedule.days;
-  await expect(page).toHaveURL(`/player/${videoId}?day=${id}&easier=1&shorter=1`);
+  await expect(page).toHaveURL(`/player?day=${id}&easier=1&shorter=1&resume=1#${videoId}`);
 });
 
 test('with no plan, Today leads to Onboarding, and offline a friend needs internet', async ({

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
+import { videoRoute } from '@/media/video-routes';
 import { OnlineButton } from './online-button';
 
 interface Props {
@@ -13,7 +14,7 @@ interface Props {
 export function LiveButton({ label, videoId, host }: Props): ReactNode {
   function open(): void {
     if (host && videoId) router.push({ pathname: '/live/host/[videoId]', params: { videoId } });
-    else router.push({ pathname: '/live', params: videoId ? { video: videoId } : {} });
+    else router.push(videoId ? videoRoute('/live', videoId) : '/live');
   }
   return <OnlineButton variant="secondary" icon={Users} label={label} onPress={open} />;
 }

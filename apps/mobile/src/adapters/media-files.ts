@@ -2,6 +2,7 @@ import { isWebPage, SNIFF_BYTES } from '@coach/core/playback/web-page';
 import { stitchParts } from '@coach/core/stitch/stitch-parts';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { BadDownloadError, StorageFullError, type MediaFiles } from '@/services/media';
+import { createOutsideBackups } from './backup-exclusion';
 import { clearStitchedFiles, SPARE_BYTES, writeStitchedFile } from './stitched-file';
 
 const PARTIAL = '.part';
@@ -10,12 +11,19 @@ const PARTIAL = '.part';
 const root = (): Directory => new Directory(Paths.document, 'media');
 const fileAt = (path: string): File => new File(root(), path);
 
+/** `list()` would build a native object for each of hundreds of files, while the splash screen waits. */
+function pathsIn(folder: Directory): string[] {
+  const { name } = folder;
+  return (folder.info().files ?? []).map((file) => `${name}/${file}`);
+}
+
 function discard(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
 /** Fills a file under another name first: a killed app must not leave half of one at `path`. */
 async function writeWhole(path: string, fill: (partial: File) => Promise<void> | void): Promise<void> {
+  if (!root().exists) createOutsideBackups(root());
   const partial = fileAt(path + PARTIAL);
   partial.parentDirectory.create({ intermediates: true, idempotent: true });
   try {
@@ -49,9 +57,7 @@ export function mediaFiles(): MediaFiles {
     async open() {
       clearStitchedFiles();
       const folders = root().exists ? root().list() : [];
-      const paths = folders
-        .filter((folder) => folder instanceof Directory)
-        .flatMap((folder) => folder.list().map((file) => `${folder.name}/${file.name}`));
+      const paths = folders.filter((folder) => folder instanceof Directory).flatMap(pathsIn);
       for (const path of paths) if (path.endsWith(PARTIAL)) discard(fileAt(path));
       return paths.filter((path) => !path.endsWith(PARTIAL));
     },

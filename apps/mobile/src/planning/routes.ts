@@ -1,5 +1,6 @@
 import type { PlanDay } from '@coach/core/plan/plan';
 import { router } from 'expo-router';
+import { videoRoute } from '@/media/video-routes';
 
 /** Her choices for today only. */
 export interface Adjustments {
@@ -7,15 +8,18 @@ export interface Adjustments {
   shorter?: boolean;
 }
 
-export function playDay({ id, videoId }: PlanDay, { easier, shorter }: Adjustments = {}): void {
-  router.push({
-    pathname: '/player/[id]',
-    params: { id: videoId, day: id, ...(easier && { easier: '1' }), ...(shorter && { shorter: '1' }) },
-  });
+export function playDay({ id, videoId = '' }: PlanDay, { easier, shorter }: Adjustments = {}): void {
+  router.push(
+    videoRoute('/player', videoId, {
+      day: id,
+      ...(easier && { easier: '1' }),
+      ...(shorter && { shorter: '1' }),
+    }),
+  );
 }
 
 /** Her log of the day if she has one, and otherwise the page of its video. */
-export function openDay({ id, videoId }: PlanDay, logId?: string): void {
+export function openDay({ id, videoId = '' }: PlanDay, logId?: string): void {
   if (logId) router.push({ pathname: '/log/[id]', params: { id: logId } });
-  else router.push({ pathname: '/video/[id]', params: { id: videoId, day: id } });
+  else router.push(videoRoute('/video', videoId, { day: id }));
 }

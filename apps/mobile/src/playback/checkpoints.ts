@@ -1,5 +1,6 @@
 import { localDate } from '@coach/core/calendar/date';
 import type { Checkpoint } from '@coach/core/records/checkpoint';
+import { videoRoute } from '@/media/video-routes';
 import { newId } from '@/store/new-id';
 import type { PlaybackController } from './controller';
 
@@ -25,5 +26,5 @@ export function progressOf(controller: PlaybackController): Pick<Checkpoint, 'po
 /** Where she carries on from the stored checkpoint. */
 export function resumeRoute({ videoId, liveSessionId, together, stopped }: Checkpoint): string {
   if (liveSessionId && together && !stopped) return `/live/session/${encodeURIComponent(liveSessionId)}`;
-  return `/player/${encodeURIComponent(videoId)}?resume=1`;
+  return videoRoute('/player', videoId, { resume: '1' });
 }

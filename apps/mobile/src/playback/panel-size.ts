@@ -1,14 +1,16 @@
+import { clamp } from '@coach/core/numbers';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/ui/layout';
 
-export const PANEL_PADDING = 20;
-
 interface PanelSize {
   landscape: boolean;
+  padding: number;
   /** The width of the panel's contents. */
   width: number;
   typeScale: number;
+  /** The share of its usual size at which the countdown fits. */
+  timerShrink: number;
   /** Upright, with so little height that the coach would be squeezed out. */
   isShort: boolean;
   /** Too narrow, at her text size, for a word beside three round buttons. */
@@ -17,17 +19,29 @@ interface PanelSize {
 
 const SHORT_PHONE = 680;
 const NARROW_PANEL = 330;
+const FOUR_BUTTONS_WIDTH = 280;
+const TIMER = { width: 340, height: 144 };
+/** The height of all but the countdown. Upright, that takes in the least stage worth having. */
+const OTHER_HEIGHT = { landscape: 256, upright: 470 };
 
 export function usePanelSize(): PanelSize {
-  const { width, height, landscape, size } = useLayout();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
+  const { landscape, size } = useLayout();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
-  const inner = (landscape ? width / 2 - insets.right : width) - 2 * PANEL_PADDING;
+
+  const [typeScale, padding] = size === 'laptop' ? [1.5, 40] : [1, 20];
+  const width = landscape
+    ? Math.max(windowWidth / 2 - insets.right - 2 * padding, FOUR_BUTTONS_WIDTH)
+    : windowWidth - 2 * padding;
+  const height = windowHeight - insets.top - insets.bottom;
+  const timerHeight = height - OTHER_HEIGHT[landscape ? 'landscape' : 'upright'] * typeScale;
   return {
     landscape,
-    width: inner,
-    isNarrow: inner / fontScale < NARROW_PANEL,
-    typeScale: size === 'laptop' ? 1.5 : 1,
-    isShort: !landscape && height - insets.top - insets.bottom < SHORT_PHONE,
+    padding,
+    width,
+    typeScale,
+    timerShrink: clamp(Math.min(width / TIMER.width, timerHeight / TIMER.height) / typeScale, 0.45, 1),
+    isShort: !landscape && height < SHORT_PHONE,
+    isNarrow: width / fontScale < NARROW_PANEL,
   };
 }

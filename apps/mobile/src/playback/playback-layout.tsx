@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/ui/icon-button';
 import { Inline, Stack } from '@/ui/stack';
@@ -8,7 +8,7 @@ import { Stage } from '@/ui/stage';
 import { Surface } from '@/ui/surface';
 import { useColors } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
-import { PANEL_PADDING, usePanelSize } from './panel-size';
+import { usePanelSize } from './panel-size';
 import { PlaybackFrame } from './playback-frame';
 import { PlaybackPicture } from './playback-picture';
 import { SeekBar } from './seek-bar';
@@ -33,27 +33,49 @@ interface Props {
   controls?: ReactNode;
 }
 
+function Panel({ children }: { children: ReactNode }): ReactNode {
+  const { landscape, padding, width, isShort } = usePanelSize();
+  const insets = useSafeAreaInsets();
+  const shape: ViewStyle = landscape
+    ? {
+        width: width + 2 * padding + insets.right,
+        paddingTop: insets.top + padding - 20,
+        borderBottomLeftRadius: RADIUS.panel,
+      }
+    : { maxHeight: '62%', paddingTop: isShort ? 12 : padding, borderTopRightRadius: RADIUS.panel };
+  const spacing = {
+    paddingLeft: padding,
+    paddingRight: padding + insets.right,
+    paddingBottom: Math.max(insets.bottom, padding - 4),
+  };
+  return (
+    <Surface
+      tone="deep"
+      radius="none"
+      padding={0}
+      style={[{ borderTopLeftRadius: RADIUS.panel }, shape, spacing]}
+    >
+      {children}
+    </Surface>
+  );
+}
+
 /** The coach on her stage, above or beside a deep panel. Turning the phone keeps the video mounted. */
 export function PlaybackLayout(props: Props): ReactNode {
   const { playback, onClose, onSeek, onStopSigns, header, overlay, children, controls } = props;
-  const { landscape, isShort } = usePanelSize();
+  const { landscape } = usePanelSize();
   const insets = useSafeAreaInsets();
+  const { stage } = useColors();
   const seekBar = <SeekBar playback={playback} onSeek={onSeek} />;
-  const top = insets.top + 12;
-  const panelInsets = {
-    paddingTop: landscape ? insets.top : isShort ? 12 : PANEL_PADDING,
-    paddingRight: insets.right + PANEL_PADDING,
-    paddingBottom: Math.max(insets.bottom, 16),
-  };
 
   return (
     <PlaybackFrame
       playback={playback}
       onClose={onClose}
       statusBar="dark"
-      style={[styles.fill, landscape && styles.split, { backgroundColor: useColors().stage }]}
+      style={[styles.fill, landscape && styles.split, { backgroundColor: stage }]}
     >
-      <Stage video style={[styles.fill, { paddingTop: top, paddingLeft: insets.left }]}>
+      <Stage video style={[styles.fill, { marginTop: insets.top, marginLeft: insets.left }]}>
         <Stack style={styles.top}>
           <Inline gap={8}>
             <IconButton icon={X} label="End workout" onPress={onClose} />
@@ -64,27 +86,22 @@ export function PlaybackLayout(props: Props): ReactNode {
           </Inline>
           {!landscape && seekBar}
         </Stack>
-        <View style={landscape ? [StyleSheet.absoluteFill, { left: insets.left }] : styles.picture}>
+        <View style={landscape ? [StyleSheet.absoluteFill, styles.wholeStage] : styles.underBar}>
           <PlaybackPicture playback={playback} />
-          <View style={[styles.overlay, landscape && { top: top + 56 }]}>{overlay}</View>
-          <View style={[styles.stopSigns, landscape && { bottom: panelInsets.paddingBottom }]}>
-            <StopSignsButton onOpen={onStopSigns} />
-          </View>
+          <Inline align="flex-start" justify="space-between" gap={8} style={styles.corners}>
+            <View>{playback.load.status === 'ready' && <StopSignsButton onOpen={onStopSigns} />}</View>
+            {overlay}
+          </Inline>
         </View>
       </Stage>
-      <Surface
-        tone="deep"
-        radius="none"
-        padding={PANEL_PADDING}
-        style={[landscape ? styles.sidePanel : styles.lowPanel, panelInsets]}
-      >
+      <Panel>
         {landscape && seekBar}
         <ScrollView tabIndex={0} contentContainerStyle={styles.contents}>
           {landscape && header}
           <View style={styles.middle}>{children}</View>
         </ScrollView>
         {controls}
-      </Surface>
+      </Panel>
     </PlaybackFrame>
   );
 }
@@ -92,12 +109,11 @@ export function PlaybackLayout(props: Props): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   split: { flexDirection: 'row' },
-  top: { zIndex: 1, paddingHorizontal: PANEL_PADDING },
-  picture: { flex: 1, marginTop: -24 },
-  overlay: { position: 'absolute', top: 8, right: PANEL_PADDING },
-  stopSigns: { position: 'absolute', bottom: 12, left: PANEL_PADDING },
-  lowPanel: { maxHeight: '62%', borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
-  sidePanel: { width: '50%', borderTopLeftRadius: RADIUS.panel, borderBottomLeftRadius: RADIUS.panel },
+  top: { zIndex: 1, paddingTop: 12, paddingHorizontal: 20 },
+  // The picture reaches into the empty lower half of the bar's touch target.
+  underBar: { flex: 1, marginTop: -18, paddingTop: 18 },
+  wholeStage: { paddingTop: 64 },
+  corners: { paddingHorizontal: 20, pointerEvents: 'box-none' },
   contents: { flexGrow: 1 },
   middle: { flexGrow: 1, justifyContent: 'center', gap: 8 },
 });

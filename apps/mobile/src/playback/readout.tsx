@@ -10,7 +10,6 @@ import { PanelText } from './panel-text';
 import { useMoment, useWholeSeconds, type Playback } from './use-playback';
 
 /** Widths at full size, from which the type shrinks to keep to one line. */
-const TIMER_WIDTH = 340;
 const NAME_WIDTH_PER_LETTER = 18.5;
 const CUE_WIDTH_PER_LETTER = 12;
 const SMALLEST = 0.7;
@@ -23,7 +22,7 @@ interface Props {
 
 /** The countdown or rep count, the move and a form cue. For a film, the time left and its title. */
 export function Readout({ playback, compact }: Props): ReactNode {
-  const { width, typeScale, isShort } = usePanelSize();
+  const { width, typeScale, timerShrink } = usePanelSize();
   const filmLeftSec = playback.durationSec - useWholeSeconds(playback);
   const moment = useMoment(playback);
   const { title, hint } = moment ? captionsOf(moment) : { title: playback.video.title, hint: '' };
@@ -37,7 +36,7 @@ export function Readout({ playback, compact }: Props): ReactNode {
       <Inline accessible role="timer" gap={12} align="baseline">
         <PanelText
           variant={compact ? 'count' : 'timer'}
-          shrink={compact ? 1 : isShort ? SMALLEST : toFit(TIMER_WIDTH)}
+          shrink={compact ? 1 : timerShrink}
           color={isResting ? 'accent' : 'ink'}
         >
           {moment?.rep ?? formatCountdown(moment?.remainingSec ?? filmLeftSec)}

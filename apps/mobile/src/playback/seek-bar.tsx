@@ -39,6 +39,7 @@ export function SeekBar({ playback, onSeek }: Props): ReactNode {
       onSeek(positionSec + SCREEN_READER_STEP_SEC * (nativeEvent.actionName === 'increment' ? 1 : -1)),
     onLayout: ({ nativeEvent }) => (frame.current.width = nativeEvent.layout.width),
     onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
     onResponderGrant(event) {
       frame.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
       setDraggedSec(secondsAt(event));
@@ -75,7 +76,7 @@ export function SeekBar({ playback, onSeek }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { height: TOUCH_TARGET, justifyContent: 'center' },
+  target: { height: TOUCH_TARGET, justifyContent: 'center', userSelect: 'none' },
   // Touches must land on the bar itself, since their place is measured within whatever they land on.
   chapters: { flexDirection: 'row', gap: 3, pointerEvents: 'none' },
 });

@@ -1,23 +1,21 @@
 import { isWorthKeeping } from '@coach/core/playback/outcome';
 import type { Checkpoint } from '@coach/core/records/checkpoint';
-import { Redirect, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { Redirect, router, useFocusEffect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useVideoRoute } from '@/media/video-routes';
 import { usePlannedDay } from '@/planning/use-planned-day';
 import { AfterWorkout } from '@/playback/after-workout';
 import { newCheckpoint } from '@/playback/checkpoints';
 import { UnfinishedWorkout } from '@/playback/unfinished-workout';
 import { useRecordStore } from '@/store/use-records';
-import { MissingWorkout } from './missing-workout';
+import { MissingWorkout } from '@/ui/missing-workout';
 import { useCatalogueWith } from './use-catalogue-with';
 import { WorkoutSession } from './workout-session';
 
-type Params = { id: string; day?: string; easier?: string; shorter?: string; resume?: string };
+const resumeOnReload = (): void => router.setParams({ resume: '1' });
 
 function Workout({ start, isNew }: { start: Checkpoint; isNew?: boolean }): ReactNode {
-  // From here on, reloading the page carries on and does not start again.
-  const navigation = useNavigation<{ setParams: (params: Partial<Params>) => void }>();
-  useEffect(() => navigation.setParams({ resume: '1' }), [navigation]);
-
+  useFocusEffect(resumeOnReload);
   const catalogue = useCatalogueWith(start.videoId);
   const video = catalogue.videoById.get(start.videoId);
   if (video) return <WorkoutSession start={start} video={video} catalogue={catalogue} />;
@@ -26,11 +24,12 @@ function Workout({ start, isNew }: { start: Checkpoint; isNew?: boolean }): Reac
   return <AfterWorkout checkpoint={start} video={undefined} durationSec={start.positionSec} />;
 }
 
-function NewWorkout({ id, day, easier, shorter }: Params): ReactNode {
-  const planned = usePlannedDay(id, day);
+function NewWorkout(): ReactNode {
+  const { videoId, day, easier, shorter } = useVideoRoute();
+  const planned = usePlannedDay(videoId, day);
   const [start] = useState(() =>
     newCheckpoint({
-      videoId: id,
+      videoId,
       planDayId: planned?.day.id,
       cut: { targets: planned?.targets, easier: easier === '1', shorter: shorter === '1' },
     }),
@@ -39,10 +38,10 @@ function NewWorkout({ id, day, easier, shorter }: Params): ReactNode {
 }
 
 export function PlayerScreen(): ReactNode {
-  const params = useLocalSearchParams<Params>();
+  const route = useVideoRoute();
   const { records } = useRecordStore();
   const [earlier, setEarlier] = useState(() => records().checkpoint);
-  const [isResuming, setIsResuming] = useState(params.resume === '1');
+  const [isResuming, setIsResuming] = useState(route.resume === '1');
 
   function resume(checkpoint: Checkpoint): void {
     setEarlier({ ...checkpoint, together: false });
@@ -53,5 +52,5 @@ export function PlayerScreen(): ReactNode {
   if (earlier && isWorthKeeping(earlier)) {
     return <UnfinishedWorkout checkpoint={earlier} onOpen={resume} onDiscard={() => setEarlier(null)} />;
   }
-  return <NewWorkout {...params} />;
+  return <NewWorkout />;
 }

@@ -8,6 +8,7 @@ import { LogFields } from '@/logging/log-fields';
 import { SaveLogButton } from '@/logging/save-log-button';
 import { useLogForm } from '@/logging/use-log-form';
 import { useVideo } from '@/media/catalogue';
+import { videoRoute } from '@/media/video-routes';
 import { VideoThumbnail } from '@/media/video-thumbnail';
 import { useLogActions } from '@/planning/log-actions';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
@@ -57,7 +58,7 @@ export function LogEditor({ log }: { log: WorkoutLog }): ReactNode {
         detail={log.liveSessionId ? `${longDate(log.date)} · With a friend` : longDate(log.date)}
         leading={<VideoThumbnail video={video} />}
         chevron={video !== undefined}
-        onPress={video && (() => router.push(`/video/${video.id}`))}
+        onPress={video && (() => router.push(videoRoute('/video', video.id)))}
       />
       <TimeFields form={when} />
       <LogFields form={form} />

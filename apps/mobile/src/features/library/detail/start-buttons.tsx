@@ -4,6 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { LiveButton } from '@/account/live-button';
 import { usePlaysOffline } from '@/media/use-plays-offline';
+import { videoRoute } from '@/media/video-routes';
 import { useOnline } from '@/services/use-online';
 import { useRecords } from '@/store/use-records';
 import { Button } from '@/ui/button';
@@ -19,9 +20,7 @@ export function StartButtons({ video, dayId }: { video: Video; dayId?: string })
         iconFilled
         disabled={!isOnline && !playsOffline(video)}
         reason="Not saved on this device yet"
-        onPress={() =>
-          router.push({ pathname: '/player/[id]', params: { id: video.id, ...(dayId && { day: dayId }) } })
-        }
+        onPress={() => router.push(videoRoute('/player', video.id, { day: dayId }))}
       />
       <LiveButton label="Do live with a friend" videoId={video.id} host />
     </>

@@ -3,9 +3,9 @@ import { isWorkout, type Video } from '@coach/core/catalogue/video';
 import { cut } from '@coach/core/cut/cut';
 import { outlineOf } from '@coach/core/cut/outline';
 import { equipmentFor } from '@coach/core/workout/equipment';
-import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useCatalogue, useVideo } from '@/media/catalogue';
+import { useVideoRoute } from '@/media/video-routes';
 import { usePlannedDay } from '@/planning/use-planned-day';
 import { useRecords } from '@/store/use-records';
 import { CATEGORY_LOOK } from '@/ui/category';
@@ -95,7 +95,7 @@ function VideoDetail({ video, dayId }: { video: Video; dayId?: string }): ReactN
 }
 
 export function VideoScreen(): ReactNode {
-  const { id, day } = useLocalSearchParams<{ id: string; day?: string }>();
-  const video = useVideo(id);
-  return video ? <VideoDetail key={id} video={video} dayId={day} /> : <MissingWorkout />;
+  const { videoId, day } = useVideoRoute();
+  const video = useVideo(videoId);
+  return video ? <VideoDetail key={videoId} video={video} dayId={day} /> : <MissingWorkout />;
 }

@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { OnlineButton } from '@/account/online-button';
 import { useVideo } from '@/media/catalogue';
+import { useVideoRoute } from '@/media/video-routes';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Surface } from '@/ui/surface';
@@ -13,7 +14,7 @@ import { PartnerList } from './partner-list';
 
 /** Host a session, or join one. */
 export function FriendScreen(): ReactNode {
-  const video = useVideo(useLocalSearchParams<{ video?: string }>().video);
+  const video = useVideo(useVideoRoute().videoId);
   const browse = (): void => router.dismissTo('/library');
   return (
     <Screen narrow back gap={16} title="Train with a friend">
