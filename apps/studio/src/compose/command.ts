@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { tidyRecord } from '@coach/core/catalogue-file/tidy';
 import { placeOf } from '@coach/core/catalogue-file/json';
@@ -19,7 +20,7 @@ function videoOf(record: object, index: number): Video {
 export function run(args: string[]): Promise<void> {
   const { values } = parseArgs({ args, options: { media: { type: 'string' } } });
   const file = catalogueFileIn(mediaDirOf(values.media));
-  const records = readRecords(file);
+  const records = existsSync(file) ? readRecords(file) : [];
   const added = compose(ORDERS, records.map(videoOf), readMoveTable());
   if (added.length > 0) writeRecords(file, [...records, ...added]);
   console.log(`Kept ${records.length} records and added ${added.length}.`);

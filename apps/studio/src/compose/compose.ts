@@ -7,17 +7,24 @@ import type { Order } from './orders';
 import { recordFor } from './record';
 import { scriptFor } from './script';
 
-const SHELF_SEED = 1;
+const ORDER_SEED = 3;
+const OPENERS = 6;
 
-/** Spreads each category evenly from first to last, so that any screenful of the Library has a mix. */
-function mixed<T extends Outline>(workouts: T[]): T[] {
-  const random = seededRandom(SHELF_SEED);
+type Drafted = Outline & { order: Order };
+
+/** Spreads each category evenly from first to last, and opens with workouts meant for everyone. */
+function inLibraryOrder(drafted: Drafted[]): Drafted[] {
+  const random = seededRandom(ORDER_SEED);
   return CATEGORIES.flatMap((category) => {
-    const ofCategory = shuffled(
-      workouts.filter((workout) => workout.category === category),
+    const all = shuffled(
+      drafted.filter((workout) => workout.category === category),
       random,
     );
-    return ofCategory.map((workout, index) => ({ workout, place: index / ofCategory.length }));
+    const openers = all.filter(({ order }) => !order.recipe.tags.includes('gentle')).slice(0, OPENERS);
+    return [...new Set([...openers, ...all])].map((workout, index) => ({
+      workout,
+      place: index / all.length,
+    }));
   })
     .sort((a, b) => a.place - b.place)
     .map(({ workout }) => workout);
@@ -33,7 +40,7 @@ export function compose(
   const ids = new Set(existing.map((video) => video.id));
   const kept = existing.filter(isWorkout);
 
-  const drafted: (Outline & { order: Order })[] = [];
+  const drafted: Drafted[] = [];
   for (const order of orders.filter(({ id }) => !ids.has(id))) {
     const script = scriptFor(order, [...kept, ...drafted], moveById);
     drafted.push({
@@ -46,7 +53,7 @@ export function compose(
   }
 
   const added: Workout[] = [];
-  for (const { order, script } of mixed(drafted))
+  for (const { order, script } of inLibraryOrder(drafted))
     added.push(recordFor(order, script, [...existing, ...added], moveById));
   return added;
 }

@@ -1,6 +1,6 @@
 import type { MoveFacts } from '@coach/core/catalogue/move';
 import { levelRank, type Level } from '@coach/core/catalogue/terms';
-import { obstacleTo } from '@coach/core/cut/replacement';
+import { obstacleTo } from '@coach/core/cut/repertoire';
 import type { Random } from '@coach/core/random';
 import { postureOf } from '@coach/core/workout/posture';
 import type { Recipe } from './recipe';
@@ -17,13 +17,20 @@ export function movesAllowed(recipe: Recipe, level: Level, table: readonly MoveF
   );
 }
 
+const usesItsEquipment = (move: MoveFacts, { equipment = [] }: Recipe): boolean =>
+  equipment.some((item) => move.equipment.includes(item));
+
+/** Whether the move is one of those that the recipe is about. */
+export function isSignature(move: MoveFacts, recipe: Recipe): boolean {
+  return usesItsEquipment(move, recipe) || (recipe.favours?.(move) ?? false);
+}
+
 /** An advanced workout should be made of advanced moves, and a dumbbell workout of dumbbell moves. */
 function appeal(move: MoveFacts, recipe: Recipe): number {
-  const usesEquipment = recipe.equipment?.some((item) => move.equipment.includes(item));
   const isEasiestVersion = move.category === 'strength' && !move.easierId;
   return (
-    5 ** levelRank(move.level) *
-    (usesEquipment ? 200 : 1) *
+    (move.category === 'strength' ? 15 : 5) ** levelRank(move.level) *
+    (usesItsEquipment(move, recipe) ? 500 : 1) *
     (recipe.favours?.(move) ? 30 : 1) *
     (isEasiestVersion ? 0.4 : 1)
   );

@@ -13,6 +13,8 @@ export interface Brief {
   level: Level;
   durationSec: number;
   random: Random;
+  /** From 0 towards 1 as more tries fail: a draft settles for less as it grows. */
+  strain: number;
   /** The moves that the recipe allows, shuffled so that those it favours tend to come first. */
   moves: MoveFacts[];
 }
@@ -41,7 +43,10 @@ export interface Recipe {
   favours?: (move: MoveFacts) => boolean;
   avoids?: (move: MoveFacts) => boolean;
   draft: Draft;
+  /** Titles that stand alone. */
   titles: string[];
+  /** Titles that also read well with a word such as "Quick" before them. */
+  subjects: string[];
   blurbs: string[];
   tags: string[];
 }

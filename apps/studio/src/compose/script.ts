@@ -1,8 +1,13 @@
 import type { MoveFacts } from '@coach/core/catalogue/move';
 import type { Script } from '@coach/core/catalogue/script';
+import { leewaySec } from '@coach/core/cut/length';
+import { scaled } from '@coach/core/cut/targets';
+import { SHORTEST_REST_SEC } from '@coach/core/cut/trims';
+import { TENTHS } from '@coach/core/plan/plan';
 import { hashText, seededRandom } from '@coach/core/random';
 import { mainMoves, type Block } from '@coach/core/workout/blocks';
 import { workoutFaults } from '@coach/core/workout/faults';
+import { lengthOf, slotsOf } from '@coach/core/workout/slots';
 import { sequenceOf, sitTogether, tooAlike, type Outline } from './likeness';
 import type { Order } from './orders';
 import { byAppeal, movesAllowed } from './pool';
@@ -27,10 +32,33 @@ function scriptOf(blocks: Block[]): Script {
   });
 }
 
-/** A workout must be what its card says: of its level, and using the equipment it is named for. */
-function brokenPromise(blocks: Block[], { recipe, level }: Order): string | undefined {
+/** Whether it can play the highest targets within its length, and lose only optional moves. */
+function hasRoomToGrow(blocks: Block[], durationSec: number): boolean {
+  const grown = blocks.map((block) => {
+    const { reps, rounds, steps } = block;
+    if (!reps) return block;
+    const growth = scaled(reps, TENTHS.max) / reps;
+    const required = steps
+      .filter((step) => !step.optional)
+      .map((step) => ({ ...step, sec: growth * step.sec }));
+    return {
+      ...block,
+      rounds: scaled(rounds, TENTHS.max),
+      lead: SHORTEST_REST_SEC,
+      rest: SHORTEST_REST_SEC,
+      steps: required,
+    };
+  });
+  return lengthOf(grown) <= durationSec + leewaySec(durationSec);
+}
+
+/** A workout must be what its card says: varied, of its level, and using the equipment it is named for. */
+function brokenPromise(blocks: Block[], { recipe, level, durationSec }: Order): string | undefined {
   const moves = mainMoves(blocks);
   if (!moves.some((move) => move.level === level)) return `It has no ${level} move.`;
+  const played = slotsOf(blocks).map((slot) => slot.step.move);
+  if (played.some((move, index) => move === played[index + 1])) return 'It has a move twice running.';
+  if (!hasRoomToGrow(blocks, durationSec)) return 'It has no room for higher targets.';
   const unused = recipe.equipment?.find((item) => !moves.some((move) => move.equipment.includes(item)));
   return unused && `It uses no ${unused}.`;
 }
@@ -49,7 +77,13 @@ export function scriptFor(
 
   let fault: string | undefined = 'Its moves cannot fill the time.';
   for (let tries = 0; tries < TRIES; tries++) {
-    const blocks = recipe.draft({ level, durationSec, random, moves: byAppeal(allowed, recipe, random) });
+    const blocks = recipe.draft({
+      level,
+      durationSec,
+      random,
+      strain: tries / TRIES,
+      moves: byAppeal(allowed, recipe, random),
+    });
     if (!blocks) continue;
     const draft = { ...shelf, script: scriptOf(blocks) };
     fault = workoutFaults(draft, moveById).at(0) ?? brokenPromise(blocks, order);

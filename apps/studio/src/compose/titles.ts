@@ -1,38 +1,64 @@
+import type { MoveFacts } from '@coach/core/catalogue/move';
 import { isDemanding, type Level } from '@coach/core/catalogue/terms';
 import { hashText, seededRandom, shuffled } from '@coach/core/random';
 import type { Order } from './orders';
 
-const LONGEST_TITLE = 32;
+/** Two lines of a card. */
+const LONGEST_TITLE = 30;
 
-const LIVELY: Record<Level, string[]> = {
-  beginner: ['Simple', 'Easy-Going', 'Everyday', 'Feel-Good', 'Starter'],
-  intermediate: ['Classic', 'Confident', 'Next-Step', 'Upbeat', 'Solid'],
-  advanced: ['Serious', 'Tough', 'Bold', 'Full-On', 'Next-Level'],
+/** The star stands for one of the recipe's subjects. */
+type Forms = Record<Level | 'short' | 'long', string[]>;
+
+const LIVELY: Forms = {
+  beginner: ['Simple *', 'Easy *', 'Everyday *', 'Feel-Good *'],
+  intermediate: ['Classic *', 'Go-To *', 'Lively *', 'Next-Step *'],
+  advanced: ['Tough *', 'Serious *', '* Challenge', 'Next-Level *'],
+  short: ['Quick *', '* Express'],
+  long: ['Extended *', 'Weekend *'],
 };
-const CALM: Record<Level, string[]> = {
-  beginner: ['Gentle', 'Simple', 'Easy', 'Soft'],
-  intermediate: ['Steady', 'Mindful', 'Smooth', 'Classic'],
-  advanced: ['Deep', 'Deeper', 'Focused', 'Spacious'],
+const CALM: Forms = {
+  beginner: ['Gentle *', 'Simple *', 'Easy *'],
+  intermediate: ['Classic *', 'Mindful *', 'Go-To *'],
+  advanced: ['Deep *', 'Focused *', 'Slow *'],
+  short: ['Short *', 'Quick *'],
+  long: ['Long *', 'Unhurried *'],
 };
 
-function openersFor({ recipe, level, durationSec }: Order): string[] {
-  const lively = isDemanding(recipe.category);
-  const byLevel = (lively ? LIVELY : CALM)[level];
-  if (durationSec <= 15 * 60) return [...(lively ? ['Quick', 'Express'] : ['Short', 'Little']), ...byLevel];
-  if (durationSec >= 50 * 60) return [...(lively ? ['Long', 'Extended'] : ['Long', 'Unhurried']), ...byLevel];
-  return byLevel;
+/** Words of a move's name that people know it by. */
+const NICKNAMES =
+  /\b(squat|lunge|bridge|deadlift|push-up|row|plank|bird dog|dead bug|clamshell|burpee|jack|jab|uppercut|kick|grapevine)(?=s?\b)/i;
+
+/** Such as "Lunges and Push-Ups". */
+function fromContents(moves: MoveFacts[]): string[] {
+  const names = moves.flatMap((move) => NICKNAMES.exec(move.name)?.[0] ?? []);
+  const plurals = [
+    ...new Set(names.map((name) => `${name.replace(/\b[a-z]/g, (letter) => letter.toUpperCase())}s`)),
+  ];
+  return plurals.flatMap((first, index) =>
+    plurals.slice(index + 1).map((second) => `${first} and ${second}`),
+  );
 }
 
-/** One of the recipe's own titles while they last, and then one with a word for its level or length. */
-export function titleFor(order: Order, taken: ReadonlySet<string>): string {
-  const random = seededRandom(hashText(order.id));
-  const { titles } = order.recipe;
-  const qualified = openersFor(order)
-    .flatMap((opener) =>
-      titles.filter((title) => !title.includes(opener)).map((title) => `${opener} ${title}`),
-    )
-    .filter((title) => title.length <= LONGEST_TITLE);
-  const title = [...shuffled(titles, random), ...shuffled(qualified, random)].find((one) => !taken.has(one));
-  if (!title) throw new Error(`The recipe "${order.recipe.id}" needs more titles.`);
+/** One of the recipe's own titles while they last. After that, one for its level, its length or its moves. */
+export function titleFor(
+  { id, recipe, level, durationSec }: Order,
+  moves: MoveFacts[],
+  taken: ReadonlySet<string>,
+): string {
+  const forms = isDemanding(recipe.category) ? LIVELY : CALM;
+  const byLength = durationSec <= 15 * 60 ? forms.short : durationSec >= 50 * 60 ? forms.long : [];
+  const made = [...forms[level], ...byLength].flatMap((form) =>
+    recipe.subjects.map((subject) => form.replace('*', subject)),
+  );
+  // A series made for someone in particular, or around some equipment, has to say so.
+  const named = recipe.tags.includes('gentle') || recipe.equipment ? [] : fromContents(moves);
+
+  const random = seededRandom(hashText(id));
+  const isClumsy = (title: string): number => Number(title.split('-').length > 2);
+  const title = [
+    ...shuffled([...recipe.titles, ...recipe.subjects], random),
+    ...shuffled([...made, ...named], random).sort((a, b) => isClumsy(a) - isClumsy(b)),
+  ].find((candidate) => !taken.has(candidate) && candidate.length <= LONGEST_TITLE);
+  if (!title) throw new Error(`The recipe "${recipe.id}" needs more titles.`);
   return title;
 }

@@ -7,6 +7,7 @@ import type { CutBlock, CutStep } from './cut-block';
 import { dropAnyMove, dropOptionalMove, dropRound, dropSpareMove, shortenRests } from './trims';
 
 export const SHORTEST_SEC = 10 * 60;
+const JUST_UNDER_HALF = 0.47;
 const LONGER_STRETCH_SEC = 15;
 
 /** How far a cut may be from its workout's listed length. */
@@ -30,6 +31,7 @@ function heldLonger(step: CutStep): CutStep {
 }
 
 function paddedTo(blocks: CutBlock[], leastSec: number): CutBlock[] {
+  if (lengthOf(blocks) >= leastSec) return blocks;
   let padded = blocks.map((block) =>
     block.part === 'cooldown' ? { ...block, steps: block.steps.map(heldLonger) } : block,
   );
@@ -43,18 +45,19 @@ function paddedTo(blocks: CutBlock[], leastSec: number): CutBlock[] {
   return padded;
 }
 
-export function nearListedLength(blocks: CutBlock[], listedSec: number): CutBlock[] {
-  const leastSec = listedSec - leewaySec(listedSec);
-  if (lengthOf(blocks) < leastSec) return paddedTo(blocks, leastSec);
-  return trimmedTo(blocks, listedSec + leewaySec(listedSec));
-}
-
-/** About half as long, and ten minutes at least. Only the main part shrinks. */
-export function halved(blocks: CutBlock[]): CutBlock[] {
-  const leastSec = Math.max(SHORTEST_SEC, 0.47 * lengthOf(blocks));
+/** Only the main part shrinks, and a step at a time for as long as `leastSec` is left. */
+function shortenedTo(blocks: CutBlock[], leastSec: number): CutBlock[] {
   let trimmed = blocks;
   for (const trim of [dropOptionalMove, dropRound, dropSpareMove]) {
     for (let next = trim(trimmed); next && lengthOf(next) >= leastSec; next = trim(next)) trimmed = next;
   }
-  return trimmed;
+  return paddedTo(trimmed, leastSec);
+}
+
+/** Brings a cut near its workout's listed length or, for a shorter day, to about half of what that gives. */
+export function sized(blocks: CutBlock[], listedSec: number, shorter: boolean): CutBlock[] {
+  const trimmed = trimmedTo(blocks, listedSec + leewaySec(listedSec));
+  const whole = paddedTo(trimmed, listedSec - leewaySec(listedSec));
+  if (!shorter || lengthOf(whole) <= SHORTEST_SEC) return whole;
+  return shortenedTo(trimmed, Math.max(SHORTEST_SEC, JUST_UNDER_HALF * lengthOf(whole)));
 }

@@ -1,76 +1,98 @@
-import type { Catalogue } from '../catalogue/catalogue';
-import type { Move, MoveFacts, Part } from '../catalogue/move';
+import type { Move } from '../catalogue/move';
 import { isDemanding, levelRank } from '../catalogue/terms';
-import { missingEquipment, type Equipment, type Fit, type Limit } from '../profile/fit';
-import { postureOf } from '../workout/posture';
+import { EQUIPMENT } from '../profile/fit';
+import type { Block } from '../workout/blocks';
+import { isOnFloor } from '../workout/posture';
 import { hasTwoSides } from '../workout/sides';
+import { isStillness } from '../workout/thresholds';
+import type { Repertoire } from './repertoire';
 
-/** The limit or the missing equipment that rules a move out for her, if any does. */
-export function obstacleTo(move: MoveFacts, fit: Fit): Limit | Equipment | undefined {
-  const limit = move.excludedBy.find((candidate) => fit.limits.includes(candidate));
-  return limit ?? missingEquipment(move.equipment, fit.equipment)[0];
-}
-
-/** The move's easier version, the easier version of that and so on, without those ruled out for her. */
-export function easierVersions(move: Move, { moveById }: Catalogue, fit: Fit): Move[] {
-  const versions: Move[] = [];
-  let next = moveById.get(move.easierId ?? '');
-  while (next && !versions.includes(next)) {
-    versions.push(next);
-    next = moveById.get(next.easierId ?? '');
-  }
-  return versions.filter((version) => !obstacleTo(version, fit));
-}
-
-export function isHarder(move: MoveFacts, than: MoveFacts): boolean {
-  return (
-    levelRank(move.level) > levelRank(than.level) ||
-    (move.impact === 'high' && than.impact !== 'high') ||
-    (move.level === than.level &&
-      move.equipment.includes('dumbbells') &&
-      !than.equipment.includes('dumbbells'))
-  );
-}
-
-/** Strength is about the muscles worked. In a flow it matters more not to be sent up and down. */
-function likeness(move: Move, original: Move): number {
-  const postureWeight = isDemanding(original.category) ? 4 : 16;
-  return (
-    (move.pattern === original.pattern ? 8 : 0) +
-    (move.focus === original.focus ? 7 : 0) +
-    (postureOf(move) === postureOf(original) ? postureWeight : 0) +
-    (move.position === original.position ? 1 : 0) +
-    (hasTwoSides(move) === hasTwoSides(original) ? 3 : 0) +
-    (move.mode === original.mode ? 1 : 0) +
-    levelRank(move.level)
-  );
-}
-
-interface Place {
-  part: Part;
+/** Where a replacement has to fit in. */
+export interface Place {
+  block: Block;
+  /** Whether it has to be on the floor or off it, even at the cost of being a different kind of move. */
+  mustBeOnFloor: boolean | undefined;
+  neighbours: (Move | undefined)[];
   inBlock: ReadonlySet<Move>;
   inWorkout: ReadonlySet<Move>;
 }
 
+interface Candidate {
+  move: Move;
+  onFloor: boolean;
+  likeness: number;
+}
+
+function isHarder(move: Move, than: Move): boolean {
+  const addsLoad = move.equipment.includes('dumbbells') && !than.equipment.includes('dumbbells');
+  const addsJumps = move.impact === 'high' && than.impact !== 'high';
+  return addsJumps || levelRank(move.level) + Number(addsLoad) > levelRank(than.level);
+}
+
+/** Stretches and poses stand in for each other, but a backbend or a rest needs its place in the order. */
+function belongs(move: Move, original: Move, { part, style }: Block): boolean {
+  if (!move.roles.includes(part)) return false;
+  if (style === 'steady' || style === 'intervals') return move.category === 'cardio';
+  if (isDemanding(original.category)) return move.category === original.category;
+  if (isDemanding(move.category) || isStillness(move) !== isStillness(original)) return false;
+  return move.pattern !== 'backbend' || original.pattern === 'backbend';
+}
+
+/** Strength is about the muscles worked. Elsewhere it matters more not to be sent up and down. */
+function likenessOf(move: Move, original: Move, { style }: Block): number {
+  const addsKit = EQUIPMENT.some(
+    (item) => move.equipment.includes(item) && !original.equipment.includes(item),
+  );
+  const merits: [holds: boolean, points: number][] = [
+    [isOnFloor(move) === isOnFloor(original), style === 'sets' ? 4 : 30],
+    [move.focus === original.focus, style === 'sets' ? 20 : 4],
+    [move.pattern === original.pattern, 8],
+    [hasTwoSides(move) === hasTwoSides(original), 5],
+    [move.category === original.category, 3],
+    [move.id === original.easierId, 3],
+    [move.repSec === original.repSec, 3],
+    [!addsKit, 2],
+    [move.position === original.position, 1],
+  ];
+  return merits.reduce(
+    (total, [holds, points]) => (holds ? total + points : total),
+    2 * levelRank(move.level),
+  );
+}
+
+const ranked = new WeakMap<Repertoire, Map<string, Candidate[]>>();
+
+/** The moves that could stand in, the most alike first. */
+function candidatesFor(original: Move, block: Block, repertoire: Repertoire): Candidate[] {
+  const known = ranked.get(repertoire) ?? new Map<string, Candidate[]>();
+  const key = `${original.id} ${block.part} ${block.style}`;
+  const candidates =
+    known.get(key) ??
+    repertoire.moves
+      .filter((move) => belongs(move, original, block) && !isHarder(move, original))
+      .map((move) => ({ move, onFloor: isOnFloor(move), likeness: likenessOf(move, original, block) }))
+      .sort((a, b) => b.likeness - a.likeness);
+  ranked.set(repertoire, known.set(key, candidates));
+  return candidates;
+}
+
+function drawbackOf({ move, onFloor }: Candidate, place: Place): number {
+  return (
+    (onFloor === (place.mustBeOnFloor ?? onFloor) ? 0 : 100) +
+    (place.neighbours.includes(move) ? 8 : 0) +
+    (place.inBlock.has(move) ? 8 : 0) +
+    (place.inWorkout.has(move) ? 5 : 0)
+  );
+}
+
 /** The move most like `original` that she can do in its place. */
-export function replacementFor(original: Move, place: Place, catalogue: Catalogue, fit: Fit): Move {
-  const [easier] = easierVersions(original, catalogue, fit);
+export function replacementFor(original: Move, place: Place, repertoire: Repertoire): Move {
   let best: { move: Move; score: number } | undefined;
-  for (const move of catalogue.moves) {
-    if (!move.roles.includes(place.part) || !sameKind(move, original)) continue;
-    const staleness = (place.inBlock.has(move) ? 8 : 0) + (place.inWorkout.has(move) ? 5 : 0);
-    const kinship = (move === easier ? 4 : 0) + (move.category === original.category ? 3 : 0);
-    const score = likeness(move, original) + kinship - staleness;
-    if (best && score <= best.score) continue;
-    if (!isHarder(move, original) && !obstacleTo(move, fit)) best = { move, score };
+  for (const candidate of candidatesFor(original, place.block, repertoire)) {
+    if (best && candidate.likeness <= best.score) break;
+    const score = candidate.likeness - drawbackOf(candidate, place);
+    if (!best || score > best.score) best = { move: candidate.move, score };
   }
   if (!best) throw new Error(`No move can stand in for "${original.id}".`);
   return best.move;
-}
-
-/** Stretches and poses stand in for each other, but a backbend or a final rest needs its place in the order. */
-function sameKind(move: Move, original: Move): boolean {
-  if (isDemanding(original.category)) return move.category === original.category;
-  const needsItsPlace = move.pattern === 'backbend' || move.pattern === 'rest';
-  return !isDemanding(move.category) && (!needsItsPlace || move.pattern === original.pattern);
 }

@@ -1,13 +1,12 @@
-import type { Catalogue } from '../catalogue/catalogue';
 import { FPS, type Move } from '../catalogue/move';
-import type { Fit } from '../profile/fit';
+import { sumOf } from '../numbers';
 import { changeSec, postureOf } from '../workout/posture';
 import { hasTwoSides, perSide, withBothSides } from '../workout/sides';
 import { slotSec, slotsOf, type Slot } from '../workout/slots';
-import { HOLD_SEC } from '../workout/thresholds';
+import { HOLD_SEC, isStillness } from '../workout/thresholds';
 import { herMove, type CutBlock, type CutStep } from './cut-block';
-import { easierVersions } from './replacement';
-import { looped, moveShots, restShots } from './shots';
+import type { Repertoire } from './repertoire';
+import { looped, moveShots, restShots, type Rests } from './shots';
 import { holdBaseline } from './targets';
 import type { Segment, Shot } from './timeline';
 
@@ -19,30 +18,63 @@ function doseIn({ block, step }: Slot<CutStep>, availableSec: number): { sec: nu
     const reps = Math.min(Math.floor(sec / move.repSec), block.reps);
     return { sec: reps * move.repSec, reps };
   }
-  if (move.mode !== 'hold' || move.pattern === 'rest') return { sec };
+  if (move.mode !== 'hold' || isStillness(move)) return { sec };
   return { sec: Math.min(sec, block.style === 'sets' ? holdBaseline(step) : HOLD_SEC.max) };
+}
+
+type Piece = Pick<Segment, 'kind' | 'durationSec' | 'shots' | 'side' | 'reps'>;
+
+function pause(move: Move, durationSec: number, rests: Rests, side?: 'second'): Piece {
+  return { kind: 'rest', durationSec, side, shots: looped(rests[postureOf(move)], durationSec * FPS) };
+}
+
+/** Her move in the time at hand: one piece, or two equal sides with a moment to change between them. */
+function workIn(slot: Slot<CutStep>, availableSec: number, rests: Rests): Piece[] {
+  const move = herMove(slot.step);
+  const { sec, reps } = doseIn(slot, availableSec);
+  const shots = moveShots(move.take, sec);
+  if (!hasTwoSides(move)) return [{ kind: 'move', durationSec: sec, reps, shots }];
+  return [
+    { kind: 'move', durationSec: sec, reps, shots, side: 'first' },
+    pause(move, Math.min(withBothSides(move, sec), availableSec) - 2 * sec, rests, 'second'),
+    {
+      kind: 'move',
+      durationSec: sec,
+      reps,
+      shots: moveShots(move.otherSide ?? move.take, sec),
+      side: 'second',
+    },
+  ];
 }
 
 /**
  * Fills each slot with her move. Where that move takes longer to get to than the slot's own, the time comes
  * out of its work, and what it leaves over joins the next rest: no slot moves.
  */
-export function segmentsOf(blocks: CutBlock[], catalogue: Catalogue, fit: Fit): Segment[] {
+export function segmentsOf(blocks: CutBlock[], repertoire: Repertoire, rests: Rests): Segment[] {
   const segments: Segment[] = [];
   const slots = slotsOf(blocks);
-  let slotStart = 0;
+  let slotEnd = 0;
   let now = 0;
-  let last: Move | undefined;
 
-  slots.forEach((slot, index) => {
+  for (const [index, slot] of slots.entries()) {
     const { block, step, round } = slot;
     const move = herMove(step);
-    const [easier] = easierVersions(move, catalogue, fit);
-    const slotEnd = slotStart + slotSec(slot);
-    const start = Math.max(slotStart + slot.restSec, now + changeSec(last, move));
-    const { sec, reps } = doseIn(slot, slotEnd - start);
+    const last = segments.at(-1)?.move;
+    const start = Math.max(slotEnd + slot.restSec, now + changeSec(last, move));
+    slotEnd += slotSec(slot);
 
-    const add = (kind: Segment['kind'], durationSec: number, shots: Shot[], side?: Segment['side']): void => {
+    const pieces = workIn(slot, slotEnd - start, rests);
+    const spareSec = slotEnd - start - sumOf(pieces, (piece) => piece.durationSec);
+    if (index === slots.length - 1 && spareSec > 0) pieces.push(pause(move, spareSec, rests));
+    if (start > now)
+      pieces.unshift({
+        kind: 'rest',
+        durationSec: start - now,
+        shots: restShots(last, move, start - now, rests),
+      });
+
+    for (const { kind, durationSec, shots, side, reps } of pieces) {
       segments.push({
         kind,
         startSec: now,
@@ -55,25 +87,13 @@ export function segmentsOf(blocks: CutBlock[], catalogue: Catalogue, fit: Fit): 
         rounds: block.rounds,
         move,
         side,
-        reps: kind === 'move' ? reps : undefined,
+        reps,
         swap: step.swap,
-        easier,
+        easier: repertoire.easier.get(move)?.[0],
         shots,
       });
       now += durationSec;
-    };
-    const pause = (pauseSec: number, side?: Segment['side']): void =>
-      add('rest', pauseSec, looped(catalogue.rests[postureOf(move)], pauseSec * FPS), side);
-
-    if (start > now) add('rest', start - now, restShots(last, move, start - now, catalogue.rests));
-    add('move', sec, moveShots(move.take, sec), hasTwoSides(move) ? 'first' : undefined);
-    if (hasTwoSides(move)) {
-      pause(Math.min(withBothSides(move, sec), slotEnd - start) - 2 * sec, 'second');
-      add('move', sec, moveShots(move.otherSide ?? move.take, sec), 'second');
     }
-    if (index === slots.length - 1 && slotEnd > now) pause(slotEnd - now);
-    slotStart = slotEnd;
-    last = move;
-  });
+  }
   return segments;
 }

@@ -2,6 +2,8 @@ import { FPS, type Clip, type Move, type MovesFile, type Take } from '../catalog
 import { changeSec, postureOf } from '../workout/posture';
 import type { Shot } from './timeline';
 
+export type Rests = MovesFile['rests'];
+
 const PREVIEW_SEC = 5;
 /** Any less of the resting coach would only be a flicker. */
 const SHORTEST_REST_FRAMES = 2 * FPS;
@@ -23,12 +25,7 @@ export function moveShots({ enter, loop }: Take, sec: number): Shot[] {
  * The coach rests where the last move left her, and then shows the next one for long enough to get there.
  * The preview is whole loops where there is room, so that it runs on into the move without a jump.
  */
-export function restShots(
-  last: Move | undefined,
-  next: Move,
-  sec: number,
-  rests: MovesFile['rests'],
-): Shot[] {
+export function restShots(last: Move | undefined, next: Move, sec: number, rests: Rests): Shot[] {
   const { loop } = next.take;
   const previewSec = last ? Math.max(PREVIEW_SEC, changeSec(last, next)) : PREVIEW_SEC;
   const previewFrames = Math.ceil((previewSec * FPS) / loop.frames) * loop.frames;

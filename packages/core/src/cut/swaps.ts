@@ -1,62 +1,79 @@
-import type { Catalogue } from '../catalogue/catalogue';
 import type { Move } from '../catalogue/move';
-import type { Fit } from '../profile/fit';
+import { isMain } from '../workout/blocks';
+import { isOnFloor } from '../workout/posture';
 import { herMove, type CutBlock, type CutStep } from './cut-block';
-import { easierVersions, obstacleTo, replacementFor } from './replacement';
-import type { CutOptions, Swap } from './timeline';
+import type { Repertoire } from './repertoire';
+import { replacementFor, type Place } from './replacement';
+import type { Swap } from './timeline';
 
-function swapped(step: CutStep, to: Move, fit: Fit): CutStep {
+function swapped(step: CutStep, to: Move, { obstacles }: Repertoire): CutStep {
   const from = step.swap?.from ?? step.move;
-  return { ...step, swap: to === from ? undefined : { from, to, reason: obstacleTo(from, fit) ?? 'easier' } };
+  return to === from ? step : { ...step, swap: { from, to, reason: obstacles.get(from) ?? 'easier' } };
 }
 
-/** Most beginner steps ease to a march. They stay once it is in the block, or she would do nothing else. */
-function easedToday(move: Move, inBlock: ReadonlySet<Move>, catalogue: Catalogue, fit: Fit): Move {
-  const versions = easierVersions(move, catalogue, fit);
-  const fresh = versions.find((version) => !inBlock.has(version));
-  return fresh ?? (move.level === 'beginner' ? move : (versions[0] ?? move));
+/** A cool-down is no easier for getting up off the floor, or for lying down to rest halfway through. */
+function easedToday(move: Move, place: Place, repertoire: Repertoire): Move {
+  const keepsItsPlace = (version: Move): boolean =>
+    isMain(place.block) || (isOnFloor(version) === isOnFloor(move) && version.pattern !== 'rest');
+  const versions = repertoire.easier.get(move)?.filter(keepsItsPlace) ?? [];
+  const fresh = versions.find((version) => !place.inBlock.has(version));
+  if (fresh) return fresh;
+  // Most beginner steps ease to a march. They stay once it is in the block, or she would do nothing else.
+  return versions[0] && move.level !== 'beginner' ? replacementFor(versions[0], place, repertoire) : move;
 }
+
+const goesUpAndDown = (steps: CutStep[]): boolean => new Set(steps.map(herMove).map(isOnFloor)).size > 1;
 
 /** Eases the moves if she asked for that, and then replaces whatever is ruled out for her. */
 export function withHerMoves(
   blocks: CutBlock[],
-  catalogue: Catalogue,
-  { fit, easier }: CutOptions,
+  repertoire: Repertoire,
+  { easier, keepsSlots }: { easier: boolean; keepsSlots: boolean },
 ): CutBlock[] {
   const inWorkout = new Set(blocks.flatMap((block) => block.steps.map(herMove)));
-  return blocks.map((block) => {
-    const inBlock = new Set(block.steps.map(herMove).filter((move) => !(easier && move.easierId)));
-    const steps = block.steps.map((step) => {
-      let move = easier ? easedToday(step.move, inBlock, catalogue, fit) : step.move;
-      if (obstacleTo(move, fit)) {
-        move = replacementFor(move, { part: block.part, inBlock, inWorkout }, catalogue, fit);
-      }
+
+  function herSteps(block: CutBlock, mustBeOnFloor?: boolean): CutStep[] {
+    const moves = block.steps.map(herMove);
+    const inBlock = new Set(moves.filter((move) => !(easier && move.easierId)));
+    return block.steps.map((step, index) => {
+      const neighbours = [moves.at(index - 1), moves[(index + 1) % moves.length]];
+      const place = { block, mustBeOnFloor, neighbours, inBlock, inWorkout };
+      const eased = easier ? easedToday(step.move, place, repertoire) : step.move;
+      const move = repertoire.obstacles.get(eased) ? replacementFor(eased, place, repertoire) : eased;
+      moves[index] = move;
       inBlock.add(move);
-      inWorkout.add(move);
-      return move === step.move ? step : swapped(step, move, fit);
+      return swapped(step, move, repertoire);
     });
+  }
+
+  return blocks.map((block) => {
+    if (!easier && !block.steps.some((step) => repertoire.obstacles.get(step.move))) return block;
+    let steps = herSteps(block);
+    // Where moves cannot be reordered, a circuit is all standing or all floor: never a climb in every round.
+    for (const onFloor of keepsSlots ? [false, true] : []) {
+      if (goesUpAndDown(steps)) steps = herSteps(block, onFloor);
+    }
+    for (const step of steps) inWorkout.add(herMove(step));
     return { ...block, steps };
   });
 }
 
 /** Answers a tap on Easier in the Player, wherever that move comes. */
-export function withMoveEased(
-  blocks: CutBlock[],
-  moveId: string,
-  catalogue: Catalogue,
-  fit: Fit,
-): CutBlock[] {
-  const move = catalogue.moveById.get(moveId);
-  const easier = move && easierVersions(move, catalogue, fit)[0];
-  if (!easier) return blocks;
-  return blocks.map((block) => ({
-    ...block,
-    steps: block.steps.map((step) => (herMove(step) === move ? swapped(step, easier, fit) : step)),
-  }));
+export function withMoveEased(blocks: CutBlock[], moveId: string, repertoire: Repertoire): CutBlock[] {
+  const eased = (step: CutStep): CutStep => {
+    const easier = herMove(step).id === moveId && repertoire.easier.get(herMove(step))?.[0];
+    return easier ? swapped(step, easier, repertoire) : step;
+  };
+  return blocks.map((block) => ({ ...block, steps: block.steps.map(eased) }));
 }
 
 /** Each different swap once, in order. */
 export function swapsIn(blocks: CutBlock[]): Swap[] {
-  const swaps = blocks.flatMap((block) => block.steps.flatMap((step) => step.swap ?? []));
-  return [...new Map(swaps.map((swap) => [`${swap.from.id} ${swap.to.id}`, swap])).values()];
+  const swaps: Swap[] = [];
+  for (const { steps } of blocks) {
+    for (const { swap } of steps) {
+      if (swap && !swaps.some(({ from, to }) => from === swap.from && to === swap.to)) swaps.push(swap);
+    }
+  }
+  return swaps;
 }

@@ -4,7 +4,8 @@ import { perSide, withBothSides } from '../workout/sides';
 import { herMove, type CutBlock, type CutStep } from './cut-block';
 import type { Targets } from './timeline';
 
-export const STANDARD_TENTHS = 10;
+const STANDARD_TENTHS = 10;
+const EASIER_TODAY_STEPS = 2;
 
 /** A baseline times the factor, rounded half up. */
 export function scaled(baseline: number, tenths: number): number {
@@ -38,8 +39,10 @@ function atPace(block: CutBlock, tenths: number): CutBlock {
   return { ...block, rest: block.rest - shift, steps };
 }
 
-/** Times the slots afresh, for her own moves at the day's targets less `easedBy` steps of the factor. */
-export function atTargets(blocks: CutBlock[], targets: Targets, easedBy: number): CutBlock[] {
+/** Times the slots afresh, for her own moves at the day's targets or, on an easier day, below them. */
+export function atTargets(blocks: CutBlock[], given: Targets | undefined, easier: boolean): CutBlock[] {
+  const targets = given ?? { tenths: STANDARD_TENTHS };
+  const easedBy = easier ? EASIER_TODAY_STEPS : 0;
   return blocks.map((block) =>
     block.style === 'sets' ? atSets(block, targets, easedBy) : atPace(block, targets.tenths - easedBy),
   );

@@ -1,7 +1,7 @@
 import { isMain, mainSteps } from '../workout/blocks';
 import type { CutBlock, CutStep } from './cut-block';
 
-const SHORTEST_REST_SEC = 15;
+export const SHORTEST_REST_SEC = 15;
 const REST_STEP_SEC = 5;
 const FEWEST_MOVES = 2;
 
@@ -15,13 +15,12 @@ function without(blocks: CutBlock[], step: CutStep | undefined): CutBlock[] | un
     .filter((block) => block.steps.length > 0);
 }
 
-/** The steps of the fullest block first, and its jumps before the others, lest they end up back to back. */
+/** The fullest block gives up its last step first. Pelvic floor work always stays. */
 function inOrderOfLeaving(blocks: CutBlock[]): CutStep[] {
-  const jumps = (step: CutStep): number => Number(step.move.impact === 'high');
   return blocks
     .filter(isMain)
     .sort((a, b) => a.steps.length - b.steps.length)
-    .flatMap((block) => [...block.steps].sort((a, b) => jumps(a) - jumps(b)))
+    .flatMap((block) => block.steps)
     .filter((step) => step.move.pattern !== 'pelvic_floor')
     .reverse();
 }

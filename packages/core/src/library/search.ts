@@ -1,73 +1,56 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Video } from '../catalogue/video';
-import { plainWords } from '../catalogue/words';
-import { missingEquipment } from '../profile/fit';
+import { searchIndexOf, searchWords, type Phrase } from './search-index';
 
-/** Each text has a space before every word, so that finding " word" finds the start of a word. */
-interface Entry {
-  video: Video;
-  title: string;
-  /** The title, and everything else that its card and tags say. */
-  labels: string;
-  moves: string[];
-  everything: string;
-}
+/** Each word of a query is one bit of a number. */
+const MOST_WORDS = 30;
 
 const FILLERS = new Set(['a', 'and', 'for', 'my', 'the', 'with', 'workout', 'workouts']);
 
-/** "No jumping" is one word, or it would find jumping jacks. */
-const wordsOf = (text: string): string => plainWords(text).replace(/\bno /g, 'no');
-
-/** "Push-up" is also written "pushup". */
-function searchable(text: string): string {
-  return text.includes('-') ? ` ${wordsOf(text)} ${wordsOf(text.replace(/-/g, ''))}` : ` ${wordsOf(text)}`;
-}
-
-function entriesOf({ videos, moves: allMoves }: Catalogue): Entry[] {
-  const moveNames = new Map(allMoves.map((move) => [move.id, searchable(move.name)]));
-  return videos.map((video) => {
-    const { category, level, durationSec, equipment, tags, script = [] } = video;
-    const kit = missingEquipment(equipment, []).length > 0 ? equipment : [...equipment, 'no equipment'];
-    const title = searchable(video.title);
-    const labels =
-      title +
-      searchable([category, level, `${Math.round(durationSec / 60)} minutes`, ...kit, ...tags].join(' '));
-    const moves = [...new Set(script.flatMap((block) => block.steps.map(([id]) => moveNames.get(id) ?? '')))];
-    return { video, title, labels, moves, everything: [labels, ...moves].join('') };
-  });
-}
-
-const indexes = new WeakMap<Catalogue, Entry[]>();
-
-/** Indexes a catalogue once. Call it early, so that her first keystroke need not wait. */
-export function prepareSearch(catalogue: Catalogue): readonly Entry[] {
-  const entries = indexes.get(catalogue) ?? entriesOf(catalogue);
-  indexes.set(catalogue, entries);
-  return entries;
-}
-
 const singular = (word: string): string => (word.length > 3 ? word.replace(/(ch|sh|ss)es$|s$/, '$1') : word);
 
+function wordStartsIn(query: string): string[] {
+  const words = searchWords(query.replace(/(\d)(min)/gi, '$1 $2')).split(' ');
+  return words
+    .filter((word) => word !== '' && !FILLERS.has(word))
+    .map((word) => ` ${singular(word)}`)
+    .slice(0, MOST_WORDS);
+}
+
 /**
- * The videos in which every word of the query starts a word. Matches in the title come first, then those in
- * the labels, then in the name of one move.
+ * The videos in which every word of the query starts some word. Those with all of it in the title come first,
+ * then in one label, then spread over the two, then in one move's name, and last those with it scattered.
  */
 export function searchVideos(catalogue: Catalogue, query: string): Video[] {
-  const starts = wordsOf(query.replace(/(\d)(min)/gi, '$1 $2'))
-    .split(' ')
-    .filter((word) => word !== '' && !FILLERS.has(word))
-    .map((word) => ` ${singular(word)}`);
-  if (starts.length === 0) return catalogue.videos;
+  const { videos } = catalogue;
+  const starts = wordStartsIn(query);
+  if (starts.length === 0) return videos;
 
-  const matches = (text: string): boolean => starts.every((start) => text.includes(start));
-  const byTitle: Video[] = [];
-  const byLabels: Video[] = [];
-  const byMove: Video[] = [];
-  const others: Video[] = [];
-  for (const { video, title, labels, moves, everything } of prepareSearch(catalogue)) {
-    if (!matches(everything)) continue;
-    if (matches(labels)) (matches(title) ? byTitle : byLabels).push(video);
-    else (starts.length === 1 || moves.some(matches) ? byMove : others).push(video);
+  const everyWord = 2 ** starts.length - 1;
+  const wordsFound = new Int32Array(videos.length);
+  const results = new Set<number>();
+
+  function lookIn(phrases: Phrase[]): void {
+    for (const phrase of phrases) {
+      const words = starts.reduce(
+        (bits, start, index) => (phrase.text.includes(start) ? bits | (1 << index) : bits),
+        0,
+      );
+      if (words === 0) continue;
+      for (const place of phrase.videos) {
+        wordsFound[place] = (wordsFound[place] ?? 0) | words;
+        if (words === everyWord) results.add(place);
+      }
+    }
   }
-  return byTitle.concat(byLabels, byMove, others);
+  const addComplete = (): void =>
+    wordsFound.forEach((words, place) => words === everyWord && results.add(place));
+
+  const { titles, labels, moves } = searchIndexOf(catalogue);
+  lookIn(titles);
+  lookIn(labels);
+  addComplete();
+  lookIn(moves);
+  addComplete();
+  return [...results].flatMap((place) => videos[place] ?? []);
 }

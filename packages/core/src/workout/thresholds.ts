@@ -1,4 +1,4 @@
-import type { Pattern } from '../catalogue/move';
+import type { MoveFacts, Pattern } from '../catalogue/move';
 import type { Level } from '../catalogue/terms';
 import { clamp } from '../numbers';
 
@@ -11,6 +11,9 @@ export const BASELINE_REPS = { min: 10, max: 12 } as const;
 export const OPTIONAL_SHARE = { fromSec: 20 * 60, min: 0.25, max: 0.42 } as const;
 
 export const BIG_PATTERNS: readonly Pattern[] = ['knee', 'push', 'hinge', 'pull'];
+
+/** Lying or breathing quietly takes no effort, so it may last longer than a hold. */
+export const isStillness = ({ pattern }: MoveFacts): boolean => pattern === 'rest' || pattern === 'centre';
 
 interface LevelLimits {
   intervalSec: number;

@@ -1,13 +1,16 @@
-import type { MoveFacts } from '@coach/core/catalogue/move';
+import type { MoveFacts, Pattern } from '@coach/core/catalogue/move';
 import { sumOf } from '@coach/core/numbers';
 import type { Block } from '@coach/core/workout/blocks';
 import { perSide, withBothSides } from '@coach/core/workout/sides';
 import { lengthOf } from '@coach/core/workout/slots';
-import { HOLD_SEC } from '@coach/core/workout/thresholds';
+import { HOLD_SEC, isStillness } from '@coach/core/workout/thresholds';
 
 /** Times are whole multiples of this, as a teacher would call them. */
-const BEAT_SEC = 5;
+export const BEAT_SEC = 5;
 const SHORTEST_SIDE_SEC = 20;
+const LONGEST_PAUSE_SEC = 25;
+const STRONG_POSE_SEC = 45;
+const STRONG_POSES: Pattern[] = ['standing_pose', 'balance', 'backbend', 'core', 'inversion'];
 
 const WAY_DOWN: MoveFacts['position'][] = [
   'standing',
@@ -39,14 +42,19 @@ interface Flow extends Pick<Block, 'part' | 'phase'> {
 }
 
 function longestSideSec(move: MoveFacts): number {
-  if (move.pattern === 'rest' || move.pattern === 'centre') return Infinity;
+  if (isStillness(move)) return Infinity;
+  if (STRONG_POSES.includes(move.pattern)) return STRONG_POSE_SEC;
   return move.pattern === 'flow' ? 2 * HOLD_SEC.max : HOLD_SEC.max;
 }
+
+/** A sun salutation needs longer than a pose, to go round on both sides. */
+const headStartSec = (move: MoveFacts): number =>
+  move.pattern === 'flow' && move.position === 'mixed' ? 40 : 0;
 
 function enoughFor(moves: MoveFacts[], sec: number, sideSec: number): MoveFacts[] {
   let leftSec = sec;
   return moves.filter((move, index) => {
-    const moveSec = withBothSides(move, sideSec);
+    const moveSec = withBothSides(move, sideSec) + headStartSec(move);
     if (index > 0 && leftSec < 0.7 * moveSec) return false;
     leftSec -= moveSec;
     return true;
@@ -58,13 +66,10 @@ export function withFlow(before: Block[], flow: Flow): Block[] {
   const { part, phase, moves, sec, sideSec, rankOf = depthOf } = flow;
   if (moves.length === 0 || sec <= 0) return before;
   const longestRoundSec = sumOf(moves, (move) => withBothSides(move, longestSideSec(move)));
-  const rounds = Math.max(
-    flow.rounds ?? 1,
-    part === 'main' ? Math.ceil(sec / (longestRoundSec + 2 * BEAT_SEC)) : 1,
-  );
+  const rounds = Math.max(flow.rounds ?? 1, part === 'main' ? Math.ceil(sec / longestRoundSec) : 1);
   const steps = enoughFor(moves, sec / rounds, sideSec)
     .sort((a, b) => rankOf(a) - rankOf(b))
-    .map((move) => ({ move, sec: withBothSides(move, SHORTEST_SIDE_SEC) }));
+    .map((move) => ({ move, sec: withBothSides(move, SHORTEST_SIDE_SEC) + headStartSec(move) }));
 
   const block: Block = { part, phase, style: 'flow', rounds, lead: 0, rest: 0, steps };
   const endSec = lengthOf(before) + sec;
@@ -81,6 +86,6 @@ export function withFlow(before: Block[], flow: Flow): Block[] {
       grew = true;
     }
   }
-  while (lengthOf(blocks) < endSec && block.lead < 3 * BEAT_SEC) block.lead += BEAT_SEC;
+  while (lengthOf(blocks) < endSec && block.lead < LONGEST_PAUSE_SEC) block.lead += BEAT_SEC;
   return blocks;
 }

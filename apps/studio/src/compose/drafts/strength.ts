@@ -2,19 +2,20 @@ import type { MoveFacts, Pattern } from '@coach/core/catalogue/move';
 import type { Level } from '@coach/core/catalogue/terms';
 import { regionsOf, type Region } from '@coach/core/catalogue/traits';
 import { sumOf } from '@coach/core/numbers';
+import { shuffled } from '@coach/core/random';
 import type { Block, Step } from '@coach/core/workout/blocks';
-import { isOnFloor } from '@coach/core/workout/posture';
 import { patternsFor } from '@coach/core/workout/rules/strength';
 import { hasTwoSides, withBothSides } from '@coach/core/workout/sides';
-import { BASELINE_REPS, BIG_PATTERNS, MOST, OPTIONAL_SHARE } from '@coach/core/workout/thresholds';
+import { BASELINE_REPS, MOST, OPTIONAL_SHARE } from '@coach/core/workout/thresholds';
 import type { Brief, Draft } from '../recipe';
 import { warmUp, withCoolDown } from './bookends';
 import { mainSecOf, withBreaks } from './breaks';
-import { keptApart, movesFor, oneOf } from './choose';
+import { movesFor, oneOf } from './choose';
+import { circuitsOf } from './circuits';
 
 const RESTS = [20, 25, 30];
+const LONGEST_REST_SEC = 40;
 const HOLDS: Record<Level, number> = { beginner: 30, intermediate: 30, advanced: 40 };
-const MOST_IN_CIRCUIT = 5;
 
 interface Strength {
   regions: Region[];
@@ -45,8 +46,9 @@ function stepsFor(brief: Brief, moves: MoveFacts[], plan: Strength, { sets, reps
   const roundSec = mainSecOf(brief.durationSec) / sets;
   const secOf = (some: Step[]): number => sumOf(some, (step) => step.sec + rest);
 
+  const extras = brief.strain < 0.05 ? plan.extras : shuffled(plan.extras, brief.random);
   const steps: Step[] = [];
-  for (const pattern of [...required, ...unused.flatMap(() => plan.extras)]) {
+  for (const pattern of [...required, ...unused.flatMap(() => extras)]) {
     const index = unused.findIndex((move) => move.pattern === pattern);
     if (index < 0) continue;
     const step = stepOf(unused[index], reps, brief.level);
@@ -62,61 +64,33 @@ function stepsFor(brief: Brief, moves: MoveFacts[], plan: Strength, { sets, reps
   return steps;
 }
 
-/** Deals the steps out so that each circuit has a mix of patterns, big moves first. */
-function circuitsOf(steps: Step[], sets: number): Step[][] {
-  const order = [...BIG_PATTERNS, 'accessory', 'balance', 'core', 'pelvic_floor'];
-  const sorted = steps.toSorted(
-    (a, b) =>
-      order.indexOf(a.move.pattern) - order.indexOf(b.move.pattern) ||
-      firstTurn(a, steps) - firstTurn(b, steps),
-  );
-  const someReturn = steps.some((step, index) => firstTurn(step, steps) !== index);
-  const count = Math.max(
-    someReturn ? 2 : 0,
-    Math.ceil(steps.length / (sets === 1 ? 2 * MOST_IN_CIRCUIT : MOST_IN_CIRCUIT)),
-  );
-  return Array.from({ length: count }, (_, circuit) => {
-    const dealt = keptApart(
-      sorted.filter((_, index) => index % count === circuit),
-      (step) => step.move.pattern,
-    );
-    const big = dealt.filter((step) => BIG_PATTERNS.includes(step.move.pattern));
-    return [...big, ...dealt.filter((step) => !big.includes(step))];
-  });
-}
-
-const firstTurn = (step: Step, steps: Step[]): number => steps.findIndex((other) => other.move === step.move);
-
 function mainPart(brief: Brief, moves: MoveFacts[], plan: Strength, dose: Dose): Block[] | undefined {
-  const { sets: rounds, reps, rest } = dose;
+  const { sets: rounds, reps } = dose;
   const all = stepsFor(brief, moves, plan, dose);
-  const floor = all.filter((step) => isOnFloor(step.move));
-  const upright = all.filter((step) => !floor.includes(step));
-  const circuits = [...circuitsOf(upright, rounds), ...circuitsOf(floor, rounds)];
+  const circuits = circuitsOf(all, rounds);
   if (all.length === 0 || (rounds > 1 && circuits.some((steps) => steps.length < 2))) return undefined;
-  const blocks = circuits.map((steps): Block => ({
-    part: 'main',
-    style: 'sets',
-    rounds,
-    reps,
-    lead: 0,
-    rest,
-    steps,
-  }));
-  return withBreaks(blocks, mainSecOf(brief.durationSec));
+  for (let rest = dose.rest; rest <= LONGEST_REST_SEC; rest++) {
+    const blocks = circuits.map((steps): Block => ({
+      part: 'main',
+      style: 'sets',
+      rounds,
+      reps,
+      lead: 0,
+      rest,
+      steps,
+    }));
+    const main = withBreaks(blocks, mainSecOf(brief.durationSec));
+    if (main) return main;
+  }
+  return undefined;
 }
 
-/** Six required moves leave no room for a second set in twenty minutes. */
-function setsFor({ level, durationSec, random }: Brief, plan: Strength): number {
-  const minutes = durationSec / 60;
-  if (minutes <= 20) return minutes <= 10 || requiredBy(plan).length >= 6 ? 1 : 2;
-  return Math.min(
-    MOST[level].setsInBlock,
-    oneOf(minutes < 50 ? [2, 3, 3, 3, 3, 3] : [2, 3, 3, 4, 4, 4], random),
-  );
+/** Fewer sets of more moves when the usual number will not fit, as six required moves do not in twenty minutes. */
+function setsFor({ level, durationSec, strain }: Brief): number {
+  const usual = 1 + [15, 25, 50].filter((minutes) => durationSec >= 60 * minutes).length;
+  return Math.max(1, Math.min(usual, MOST[level].setsInBlock) - Math.floor(strain / 0.4));
 }
 
-/** Standing circuits and then floor circuits, so that she gets down only once. */
 export function strength(plan: Strength): Draft {
   const trains = (move: MoveFacts): boolean =>
     move.category === 'strength' && regionsOf([move]).every((region) => plan.regions.includes(region));

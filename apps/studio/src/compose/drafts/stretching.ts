@@ -1,17 +1,19 @@
 import type { MoveFacts } from '@coach/core/catalogue/move';
 import type { Level } from '@coach/core/catalogue/terms';
-import { clamp } from '@coach/core/numbers';
+import { clamp, sumOf } from '@coach/core/numbers';
 import type { Block } from '@coach/core/workout/blocks';
 import { FLOOR_CHANGE_SEC, isOnFloor } from '@coach/core/workout/posture';
+import { withBothSides } from '@coach/core/workout/sides';
 import { lengthOf } from '@coach/core/workout/slots';
 import { coolDownSec, STRETCH_OPENING_SEC } from '@coach/core/workout/thresholds';
 import type { Brief, Draft } from '../recipe';
 import { easySteps } from './bookends';
-import { movesFor, named, oneOf, type MoveTest } from './choose';
+import { movesFor, named, type MoveTest } from './choose';
+import { withFinalRest } from './final-rest';
 import { depthOf, inBeats, withFlow } from './flow';
-import { withFinalRest } from './yoga';
 
 const HOLDS: Record<Level, number> = { beginner: 30, intermediate: 35, advanced: 45 };
+const CLOSING_BREATH_SEC = 25;
 
 const isLivelier = named(
   'toe_tap_back_with_reach',
@@ -22,7 +24,7 @@ const isLivelier = named(
 
 interface Stretching {
   stretches: MoveTest;
-  /** How much of the main part is spent on the floor. */
+  /** How much of the main part is spent on the floor, if there are enough floor stretches. */
   floorShare: number;
 }
 
@@ -32,8 +34,8 @@ function withStretches(before: Block[], brief: Brief, moves: MoveFacts[], sec: n
     part: 'main',
     moves,
     sec,
-    sideSec: HOLDS[brief.level],
-    rounds: Math.ceil(sec / oneOf([480, 660, 840, 840], brief.random)),
+    sideSec: HOLDS[brief.level] + (brief.durationSec < 25 * 60 ? 0 : 10),
+    rounds: brief.random() < 4 * brief.strain ? 2 : 1,
     rankOf: (move) => 2 * depthOf(move) + Number(move.mode === 'hold'),
   });
 }
@@ -47,15 +49,15 @@ export function stretching({ stretches, floorShare }: Stretching): Draft {
       sideSec: 35,
     });
     const moves = movesFor(brief, 'main', stretches);
-    const mainSec = brief.durationSec - coolDownSec(brief.durationSec) - lengthOf(blocks);
-    const floorSec = inBeats(floorShare * mainSec);
-    blocks = withStretches(
-      blocks,
-      brief,
-      moves.filter((move) => !isOnFloor(move)),
-      mainSec - floorSec,
+    const floor = moves.filter(isOnFloor);
+    const upright = moves.filter((move) => !isOnFloor(move));
+    const leftSec = (): number => brief.durationSec - coolDownSec(brief.durationSec) - lengthOf(blocks);
+    const floorSec = Math.min(
+      inBeats(floorShare * leftSec()),
+      2 * sumOf(floor, (move) => withBothSides(move, 50)),
     );
-    blocks = withStretches(blocks, brief, moves.filter(isOnFloor), floorSec);
-    return withFinalRest(blocks, brief);
+    blocks = withStretches(blocks, brief, upright, leftSec() - floorSec);
+    blocks = withStretches(blocks, brief, floor, leftSec());
+    return withFinalRest(blocks, brief, CLOSING_BREATH_SEC);
   };
 }

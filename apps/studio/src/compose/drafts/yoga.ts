@@ -1,5 +1,6 @@
 import type { MoveFacts, Pattern } from '@coach/core/catalogue/move';
-import { clamp } from '@coach/core/numbers';
+import { isDemanding, levelRank } from '@coach/core/catalogue/terms';
+import { clamp, sumOf } from '@coach/core/numbers';
 import type { Block } from '@coach/core/workout/blocks';
 import { isOnFloor, postureOf } from '@coach/core/workout/posture';
 import { withBothSides } from '@coach/core/workout/sides';
@@ -7,14 +8,17 @@ import { lengthOf } from '@coach/core/workout/slots';
 import { coolDownSec, FINAL_REST_SEC } from '@coach/core/workout/thresholds';
 import type { Brief, Draft } from '../recipe';
 import { movesFor, named, type MoveTest } from './choose';
+import { withFinalRest } from './final-rest';
 import { depthOf, inBeats, withFlow } from './flow';
 
 const SEQUENCE_SEC = 330;
-const FLOOR_SEQUENCE_SEC = 840;
+const MOST_BACKBENDS = 2;
 
 interface Yoga {
   /** What it builds towards. */
   peak: MoveTest;
+  /** How many peak poses a short class has. A longer one has another. */
+  peaks?: number;
   /** How much of the main part, its peak aside, is spent standing. */
   standingShare: number;
   holdSec: number;
@@ -50,7 +54,7 @@ function opening(brief: Brief): Block[] {
     moves: upright((move) => ofPattern('flow', 'neutral')(move) || loosens(move)),
     sec: clamp(inBeats(0.1 * brief.durationSec), 60, 240),
     sideSec: 35,
-    rankOf: (move) => Number(move.pattern === 'flow') - 2 * depthOf(move),
+    rankOf: (move) => ['mobility', 'flow', 'neutral'].indexOf(move.pattern) - 3 * depthOf(move),
   });
 }
 
@@ -87,66 +91,48 @@ function withStanding(before: Block[], brief: Brief, sec: number, sideSec: numbe
   return blocks;
 }
 
-/** One or two last poses if there is time, and then stillness. */
-export function withFinalRest(before: Block[], brief: Brief, phase?: 'rest'): Block[] {
-  const sec = coolDownSec(brief.durationSec);
-  const done = before.flatMap((block) => block.steps.map((step) => step.move));
-  const lying = (move: MoveFacts): boolean =>
-    ['supine', 'side_lying'].includes(move.position) && !done.includes(move);
-  const windDown = movesFor(brief, 'cooldown', (move) => lying(move) && move.sides === 'each_side').slice(
-    0,
-    1,
-  );
-  const windDownSec = sec < FINAL_REST_SEC + 60 ? 0 : Math.min(sec - FINAL_REST_SEC, inBeats(sec / 2), 110);
-  const blocks = withFlow(before, {
-    part: 'cooldown',
-    phase,
-    moves: windDown,
-    sec: windDownSec,
-    sideSec: 30,
-  });
-  const still = [ofPattern('rest'), ofPattern('centre')].flatMap((test) => movesFor(brief, 'cooldown', test));
-  const leftSec = brief.durationSec - lengthOf(blocks);
-  return withFlow(blocks, { part: 'cooldown', phase, moves: still.slice(0, 1), sec: leftSec, sideSec: 60 });
+function withFloor(before: Block[], brief: Brief, moves: MoveFacts[], sideSec: number): Block[] {
+  const sec = brief.durationSec - coolDownSec(brief.durationSec) - lengthOf(before);
+  const rounds = brief.random() < 4 * brief.strain ? 2 : 1;
+  return withFlow(before, { part: 'main', phase: 'floor', moves, sec, sideSec, rounds, rankOf: floorRank });
 }
 
-export function yoga({ peak, standingShare, holdSec }: Yoga): Draft {
+export function yoga({ peak, peaks = 1, standingShare, holdSec }: Yoga): Draft {
   return (brief) => {
     const minutes = brief.durationSec / 60;
-    const mainEndSec = brief.durationSec - coolDownSec(brief.durationSec);
-    const peaks = movesFor(brief, 'main', (move) => move.category === 'yoga' && peak(move)).slice(
-      0,
-      minutes < 25 ? 1 : 2,
-    );
-    const peakRounds = minutes < 40 ? 1 : 2;
-    const peakSec = peakRounds * peaks.reduce((sec, move) => sec + withBothSides(move, holdSec) + 5, 0);
+    const calm = movesFor(brief, 'main', (move) => !isDemanding(move.category));
+    const summit = calm
+      .filter((move) => move.category === 'yoga' && peak(move))
+      .slice(0, peaks + Number(minutes >= 25));
+    const rounds = minutes >= 40 && summit.length > 1 ? 2 : 1;
+    const peakSec =
+      rounds * sumOf(summit, (move) => withBothSides(move, holdSec)) + (summit.some(isOnFloor) ? 10 : 0);
 
     let blocks = opening(brief);
+    const leftSec = brief.durationSec - coolDownSec(brief.durationSec) - lengthOf(blocks) - peakSec;
     blocks = withStanding(
       blocks,
       brief,
-      standingShare * (mainEndSec - lengthOf(blocks) - peakSec),
+      (standingShare - 0.05 * brief.random()) * leftSec,
       Math.min(holdSec, 35),
     );
     blocks = withFlow(blocks, {
       part: 'main',
       phase: 'peak',
-      moves: peaks.toReversed(),
+      moves: summit,
       sec: peakSec,
       sideSec: holdSec,
-      rounds: peakRounds,
+      rounds,
+      rankOf: (move) => levelRank(move.level) + Number(move.pattern === 'backbend'),
     });
-    const floorSec = mainEndSec - lengthOf(blocks);
-    const isCalm = (move: MoveFacts): boolean => move.category === 'yoga' || move.category === 'stretching';
-    blocks = withFlow(blocks, {
-      part: 'main',
-      phase: 'floor',
-      moves: movesFor(brief, 'main', (move) => isCalm(move) && !isStanding(move) && !peaks.includes(move)),
-      sec: floorSec,
-      sideSec: holdSec + (minutes < 20 ? 0 : 10),
-      rounds: Math.ceil(floorSec / FLOOR_SEQUENCE_SEC / (0.5 + brief.random() / 2)),
-      rankOf: floorRank,
-    });
-    return withFinalRest(blocks, brief, 'rest');
+    const floor = calm.filter((move) => !isStanding(move) && !summit.includes(move));
+    const spare = floor.filter(ofPattern('backbend')).slice(MOST_BACKBENDS);
+    blocks = withFloor(
+      blocks,
+      brief,
+      floor.filter((move) => !spare.includes(move)),
+      holdSec + (minutes < 20 ? 0 : 10),
+    );
+    return withFinalRest(blocks, brief, FINAL_REST_SEC, 'rest');
   };
 }

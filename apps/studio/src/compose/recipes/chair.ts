@@ -27,8 +27,9 @@ export const CHAIR_RECIPES: Recipe[] = [
     category: 'cardio',
     postures: ['chair'],
     lengths: upTo(20),
-    draft: cardio({ style: 'intervals', borrows: named('chair_upward_salute', 'seated_knee_extension') }),
-    titles: ['Chair Cardio', 'Seated Pulse Raiser', 'Sit and Move'],
+    draft: cardio({ style: 'intervals' }),
+    titles: ['Seated Pulse Raiser', 'Sit and Move'],
+    subjects: ['Chair Cardio'],
     blurbs: ['Raise your pulse without leaving your seat. Use a firm chair with no wheels.'],
   },
   {
@@ -36,13 +37,8 @@ export const CHAIR_RECIPES: Recipe[] = [
     id: 'chair-strength',
     category: 'strength',
     draft: chairStrength,
-    titles: [
-      'Chair Strength',
-      'Chair and Wall',
-      'Up from the Chair',
-      'Kitchen Chair Circuit',
-      'No-Floor Strength',
-    ],
+    titles: ['Chair and Wall', 'Up from the Chair', 'Kitchen Chair Circuit'],
+    subjects: ['Chair Strength', 'No-Floor Strength'],
     blurbs: ['Whole-body strength on a chair and beside a wall, with nothing on the floor.'],
   },
   {
@@ -53,7 +49,8 @@ export const CHAIR_RECIPES: Recipe[] = [
     equipment: ['chair', 'band'],
     favours: named('seated_band_row'),
     draft: chairStrength,
-    titles: ['Chair and Band', 'Sit, Row and Press', 'Band Strength with a Chair'],
+    titles: ['Sit, Row and Press', 'Band Strength with a Chair'],
+    subjects: ['Chair and Band'],
     blurbs: ['A chair, a wall and a resistance band work your whole body, with nothing on the floor.'],
   },
   {
@@ -61,13 +58,8 @@ export const CHAIR_RECIPES: Recipe[] = [
     id: 'chair-yoga',
     category: 'yoga',
     draft: yoga({ peak: named('kickstand_tree_by_wall'), standingShare: 0.45, holdSec: 30 }),
-    titles: [
-      'Chair Yoga',
-      'Sit and Breathe',
-      'Yoga Without the Floor',
-      'Chair Flow',
-      'Chair Yoga and Balance',
-    ],
+    titles: ['Sit and Breathe', 'Yoga Without the Floor'],
+    subjects: ['Chair Yoga', 'Chair Flow'],
     blurbs: ['Begin and end on a chair, with a few steady standing poses between.'],
   },
   {
@@ -77,7 +69,8 @@ export const CHAIR_RECIPES: Recipe[] = [
     postures: ['chair'],
     lengths: upTo(15),
     draft: stretching({ stretches: (move) => isStretch(move) || move.pattern === 'flow', floorShare: 0 }),
-    titles: ['Chair Stretch', 'Stretch Where You Sit'],
+    titles: ['Stretch Where You Sit'],
+    subjects: ['Chair Stretch'],
     blurbs: ['Ease your back, sides and legs without standing up.'],
   },
 ];

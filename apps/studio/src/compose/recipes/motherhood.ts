@@ -12,7 +12,7 @@ const withPelvicFloor = strength({
   also: ['pelvic_floor'],
   extras: ['accessory', 'hinge', 'pull', 'knee', 'core', 'push'],
 });
-const supportedYoga = yoga({ peak: named('kickstand_tree_by_wall'), standingShare: 0.55, holdSec: 30 });
+const supportedYoga = yoga({ peak: named('kickstand_tree_by_wall'), standingShare: 0.5, holdSec: 30 });
 
 const pregnancy = {
   lengths: upTo(40),
@@ -33,13 +33,8 @@ export const MOTHERHOOD_RECIPES: Recipe[] = [
     category: 'strength',
     levels: ['beginner', 'intermediate'],
     draft: withPelvicFloor,
-    titles: [
-      'Pregnancy Strength',
-      'Strong with a Bump',
-      'Prenatal Full Body',
-      'Strength for Two',
-      'Prenatal Circuit',
-    ],
+    titles: ['Strong with a Bump', 'Strength for Two'],
+    subjects: ['Pregnancy Strength', 'Prenatal Circuit'],
     blurbs: ['Whole-body and pelvic floor work for pregnancy, with no lying on your back or front.'],
   },
   {
@@ -48,7 +43,8 @@ export const MOTHERHOOD_RECIPES: Recipe[] = [
     category: 'cardio',
     levels: ['beginner', 'intermediate'],
     draft: cardio({ style: 'steady' }),
-    titles: ['Pregnancy Cardio', 'Walk with a Bump', 'Prenatal Steps', 'Cardio for Two', 'Prenatal Aerobics'],
+    titles: ['Walk with a Bump', 'Cardio for Two'],
+    subjects: ['Pregnancy Cardio', 'Prenatal Aerobics'],
     blurbs: ['Low, even steps for pregnancy. Keep to a pace at which you can talk, with water nearby.'],
   },
   {
@@ -57,13 +53,8 @@ export const MOTHERHOOD_RECIPES: Recipe[] = [
     category: 'yoga',
     levels: ['beginner', 'intermediate'],
     draft: supportedYoga,
-    titles: [
-      'Pregnancy Yoga',
-      'Prenatal Flow',
-      'Yoga with a Bump',
-      'Yoga for Two',
-      'Prenatal Breath and Balance',
-    ],
+    titles: ['Yoga with a Bump', 'Yoga for Two'],
+    subjects: ['Pregnancy Yoga', 'Prenatal Flow'],
     blurbs: ['Poses that leave room for your bump, with a wall for balance and a rest on your side.'],
   },
   {
@@ -73,7 +64,8 @@ export const MOTHERHOOD_RECIPES: Recipe[] = [
     levels: ['beginner'],
     lengths: [10, 15, 20, 30],
     draft: stretching({ stretches: isStretch, floorShare: 0.35 }),
-    titles: ['Pregnancy Stretch', 'Prenatal Unwind', 'Stretch with a Bump', 'Prenatal Mobility'],
+    titles: ['Stretch with a Bump', 'Prenatal Unwind'],
+    subjects: ['Pregnancy Stretch', 'Prenatal Mobility'],
     blurbs: ['Easy stretches for pregnancy. Your joints are looser now, so stop well short of your limit.'],
   },
   {
@@ -82,13 +74,8 @@ export const MOTHERHOOD_RECIPES: Recipe[] = [
     category: 'strength',
     copies: 2,
     draft: withPelvicFloor,
-    titles: [
-      'Strength After Birth',
-      'Postnatal Foundations',
-      'Postnatal Full Body',
-      'Nap Time Strength',
-      'Rebuild After Birth',
-    ],
+    titles: ['Strength After Birth', 'Rebuild After Birth', 'Nap Time Strength'],
+    subjects: ['Postnatal Strength', 'Postnatal Circuit'],
     blurbs: [
       'A careful return to strength after birth, with time for your pelvic floor.',
       'Strength for lifting and carrying a baby, with pelvic floor work and no planks or crunches.',
@@ -101,7 +88,8 @@ export const MOTHERHOOD_RECIPES: Recipe[] = [
     lengths: [10, 15],
     mayUse: ['chair'],
     draft: strength({ regions: ['core'], also: ['pelvic_floor'], extras: ['pelvic_floor', 'core'] }),
-    titles: ['Pelvic Floor After Birth', 'Postnatal Core and Pelvic Floor'],
+    titles: ['Pelvic Floor After Birth'],
+    subjects: ['Postnatal Core'],
     blurbs: ['Find your deep core and pelvic floor again. Letting go matters as much as lifting.'],
   },
   {
@@ -110,13 +98,8 @@ export const MOTHERHOOD_RECIPES: Recipe[] = [
     category: 'cardio',
     spares: LIMITS,
     draft: cardio({ style: 'steady' }),
-    titles: [
-      'First Steps After Birth',
-      'Postnatal Walk',
-      'Nap Time Cardio',
-      'Postnatal Steps',
-      'Moving Again After Birth',
-    ],
+    titles: ['First Steps After Birth', 'Nap Time Cardio', 'Moving Again After Birth'],
+    subjects: ['Postnatal Walk', 'Postnatal Cardio'],
     blurbs: ['Quiet, easy steps for the weeks after birth. Stop if you feel heaviness or leaking.'],
   },
   {
@@ -124,13 +107,8 @@ export const MOTHERHOOD_RECIPES: Recipe[] = [
     id: 'postnatal-yoga',
     category: 'yoga',
     draft: supportedYoga,
-    titles: [
-      'Yoga After Birth',
-      'Postnatal Flow',
-      'Nap Time Yoga',
-      'Postnatal Breath and Balance',
-      'A New Mother’s Pause',
-    ],
+    titles: ['Yoga After Birth', 'Nap Time Yoga', 'A New Mother’s Pause'],
+    subjects: ['Postnatal Flow', 'Postnatal Yoga'],
     blurbs: ['A little time for yourself after birth, with nothing that strains your middle.'],
   },
   {
@@ -140,7 +118,8 @@ export const MOTHERHOOD_RECIPES: Recipe[] = [
     lengths: upTo(20),
     favours: (move) => move.focus === 'upper',
     draft: stretching({ stretches: isStretch, floorShare: 0.4 }),
-    titles: ['Stretch After Birth', 'After-Feed Stretch', 'Postnatal Unwind'],
+    titles: ['Stretch After Birth', 'After-Feed Stretch'],
+    subjects: ['Postnatal Stretch'],
     blurbs: ['For a neck, shoulders and back that feed and carry a baby all day.'],
   },
 ];

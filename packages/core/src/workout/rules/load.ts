@@ -4,7 +4,7 @@ import { mainMoves } from '../blocks';
 import { floorChanges } from '../posture';
 import { perSide } from '../sides';
 import { slotSec, type Slot } from '../slots';
-import { HOLD_SEC, MOST, mostFloorChanges, ONE_MOVE_SHARE } from '../thresholds';
+import { HOLD_SEC, isStillness, MOST, mostFloorChanges, ONE_MOVE_SHARE } from '../thresholds';
 import type { Layout, Rule } from './rule';
 
 const workSec = (slots: Slot[]): number => sumOf(slots, (slot) => slot.step.sec);
@@ -13,7 +13,7 @@ const jumps = (slot: Slot | undefined): boolean => slot?.step.move.impact === 'h
 function* moves({ level, blocks, mainSlots }: Layout): Iterable<string> {
   for (const { move, sec } of blocks.flatMap((block) => block.steps)) {
     if (levelRank(move.level) > levelRank(level)) yield `${move.name} is above its level.`;
-    const isEffort = move.mode === 'hold' && move.pattern !== 'rest' && move.pattern !== 'centre';
+    const isEffort = move.mode === 'hold' && !isStillness(move);
     const heldSec = perSide(move, sec);
     if (isEffort && (heldSec < HOLD_SEC.min || heldSec > HOLD_SEC.max)) {
       yield `${move.name} is held for ${heldSec} s.`;

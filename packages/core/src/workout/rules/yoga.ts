@@ -1,13 +1,13 @@
 import { YOGA_PHASES } from '../../catalogue/script';
-import { FINAL_REST_SEC } from '../thresholds';
+import { FINAL_REST_SEC, isStillness } from '../thresholds';
 import type { Layout, Rule } from './rule';
 
 function* phases({ blocks, slots }: Layout): Iterable<string> {
   const order = blocks.map((block) => block.phase).filter((phase, index, all) => phase !== all[index - 1]);
   if (order.join() !== YOGA_PHASES.join()) yield `It does not run ${YOGA_PHASES.join(', ')}.`;
   const last = slots.at(-1)?.step;
-  const isStill = last?.move.pattern === 'rest' || last?.move.pattern === 'centre';
-  if (!isStill || last.sec < FINAL_REST_SEC) yield `It does not end with ${FINAL_REST_SEC} s of rest.`;
+  if (!last || !isStillness(last.move) || last.sec < FINAL_REST_SEC)
+    yield `It does not end with ${FINAL_REST_SEC} s of rest.`;
 }
 
 function* counterposes({ slots }: Layout): Iterable<string> {

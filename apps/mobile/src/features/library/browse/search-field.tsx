@@ -1,4 +1,4 @@
-import { prepareSearch } from '@coach/core/library/search';
+import { searchIndexOf } from '@coach/core/library/search-index';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -23,7 +23,7 @@ export function SearchField({ query, onChange }: Props): ReactNode {
       autoCorrect={false}
       enterKeyHint="search"
       value={query}
-      onFocus={() => prepareSearch(getCatalogue())}
+      onFocus={() => searchIndexOf(getCatalogue())}
       onChangeText={onChange}
       trailing={
         query !== '' && (
