@@ -16,7 +16,7 @@ const pair = (bone: BoneName, [x, y, z]: Vec, radii: Vec): Mass[] => [
 
 const BUN: Mass = { bone: 'head', centre: [0, 0.171, -0.069], radii: [0.042, 0.036, 0.04] };
 
-/** Each is a few millimetres under the skin, because flesh and mat both give. */
+/** They match the skin to about a centimetre, erring inwards where they can, because flesh and mat both give. */
 const MASSES: Record<RestingPart, Mass[]> = {
   hips: [
     ...pair('pelvis', [0.08, -0.004, -0.012], [0.09, 0.092, 0.095]),
