@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { build } from 'esbuild';
-import manifest from './package.json' with { type: 'json' };
+
+const manifest = JSON.parse(readFileSync('package.json', 'utf8'));
 
 // Core is TypeScript source, so it goes into the bundle. The libraries stay in node_modules.
 await build({
