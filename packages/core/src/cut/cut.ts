@@ -14,11 +14,11 @@ import type { CutOptions, Timeline } from './timeline';
 export function cut(workout: Workout, catalogue: Catalogue, options: CutOptions): Timeline {
   const { fit, targets, easier = false, shorter = false, easedMoves = [] } = options;
   const repertoire = repertoireOf(catalogue, fit);
-  const keepsSlots = !targets && !easier && !shorter;
+  const keepsSlots = !targets && !easier;
 
   let blocks = withHerMoves(blocksOf(workout.script, catalogue.moveById), repertoire, { easier, keepsSlots });
-  if (!keepsSlots)
-    blocks = sized(regrouped(atTargets(blocks, targets, easier)), workout.durationSec, shorter);
+  if (!keepsSlots) blocks = regrouped(atTargets(blocks, targets, easier));
+  if (!keepsSlots || shorter) blocks = sized(blocks, workout.durationSec, shorter);
   for (const moveId of easedMoves) blocks = withMoveEased(blocks, moveId, repertoire);
 
   const segments = segmentsOf(blocks, repertoire, catalogue.rests);

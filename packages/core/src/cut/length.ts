@@ -8,6 +8,7 @@ import { dropAnyMove, dropOptionalMove, dropRound, dropSpareMove, shortenRests }
 
 export const SHORTEST_SEC = 10 * 60;
 const JUST_UNDER_HALF = 0.47;
+const NEAR_SEC = 90;
 const LONGER_STRETCH_SEC = 15;
 
 /** How far a cut may be from its workout's listed length. */
@@ -50,6 +51,12 @@ function shortenedTo(blocks: CutBlock[], leastSec: number): CutBlock[] {
   let trimmed = blocks;
   for (const trim of [dropOptionalMove, dropRound, dropSpareMove]) {
     for (let next = trim(trimmed); next && lengthOf(next) >= leastSec; next = trim(next)) trimmed = next;
+  }
+  // With no move to spare, a round goes even though that is too much, and the rests make up the difference.
+  while (lengthOf(trimmed) > leastSec + NEAR_SEC) {
+    const next = dropRound(trimmed) ?? shortenRests(trimmed);
+    if (!next) break;
+    trimmed = next;
   }
   return paddedTo(trimmed, leastSec);
 }

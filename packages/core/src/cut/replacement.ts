@@ -3,13 +3,14 @@ import { isDemanding, levelRank } from '../catalogue/terms';
 import { EQUIPMENT } from '../profile/fit';
 import type { Block } from '../workout/blocks';
 import { isOnFloor } from '../workout/posture';
-import { hasTwoSides } from '../workout/sides';
-import { isStillness } from '../workout/thresholds';
+import { hasTwoSides, perSide } from '../workout/sides';
+import { HOLD_SEC, isStillness } from '../workout/thresholds';
 import type { Repertoire } from './repertoire';
 
 /** Where a replacement has to fit in. */
 export interface Place {
   block: Block;
+  sec: number;
   /** Whether it has to be on the floor or off it, even at the cost of being a different kind of move. */
   mustBeOnFloor: boolean | undefined;
   neighbours: (Move | undefined)[];
@@ -77,8 +78,10 @@ function candidatesFor(original: Move, block: Block, repertoire: Repertoire): Ca
 }
 
 function drawbackOf({ move, onFloor }: Candidate, place: Place): number {
+  const isRushed = hasTwoSides(move) && perSide(move, place.sec) < HOLD_SEC.min;
   return (
     (onFloor === (place.mustBeOnFloor ?? onFloor) ? 0 : 100) +
+    (isRushed ? 15 : 0) +
     (place.neighbours.includes(move) ? 8 : 0) +
     (place.inBlock.has(move) ? 8 : 0) +
     (place.inWorkout.has(move) ? 5 : 0)

@@ -37,7 +37,7 @@ export function withHerMoves(
     const inBlock = new Set(moves.filter((move) => !(easier && move.easierId)));
     return block.steps.map((step, index) => {
       const neighbours = [moves.at(index - 1), moves[(index + 1) % moves.length]];
-      const place = { block, mustBeOnFloor, neighbours, inBlock, inWorkout };
+      const place = { block, sec: step.sec, mustBeOnFloor, neighbours, inBlock, inWorkout };
       const eased = easier ? easedToday(step.move, place, repertoire) : step.move;
       const move = repertoire.obstacles.get(eased) ? replacementFor(eased, place, repertoire) : eased;
       moves[index] = move;

@@ -28,7 +28,14 @@ export function searchVideos(catalogue: Catalogue, query: string): Video[] {
 
   const everyWord = 2 ** starts.length - 1;
   const wordsFound = new Int32Array(videos.length);
-  const results = new Set<number>();
+  const isListed = new Uint8Array(videos.length);
+  const results: Video[] = [];
+
+  function list(place: number): void {
+    const video = videos[place];
+    if (video && !isListed[place]) results.push(video);
+    isListed[place] = 1;
+  }
 
   function lookIn(phrases: Phrase[]): void {
     for (const phrase of phrases) {
@@ -39,12 +46,11 @@ export function searchVideos(catalogue: Catalogue, query: string): Video[] {
       if (words === 0) continue;
       for (const place of phrase.videos) {
         wordsFound[place] = (wordsFound[place] ?? 0) | words;
-        if (words === everyWord) results.add(place);
+        if (words === everyWord) list(place);
       }
     }
   }
-  const addComplete = (): void =>
-    wordsFound.forEach((words, place) => words === everyWord && results.add(place));
+  const addComplete = (): void => wordsFound.forEach((words, place) => words === everyWord && list(place));
 
   const { titles, labels, moves } = searchIndexOf(catalogue);
   lookIn(titles);
@@ -52,5 +58,5 @@ export function searchVideos(catalogue: Catalogue, query: string): Video[] {
   addComplete();
   lookIn(moves);
   addComplete();
-  return [...results].flatMap((place) => videos[place] ?? []);
+  return results;
 }

@@ -32,27 +32,28 @@ interface Props {
 export function WorkoutGrid({ videos, header, empty, ref }: Props): ReactNode {
   const columns = useColumns();
   return (
-    <LegendList
-      ref={ref}
-      key={columns}
-      data={videos}
-      numColumns={columns}
-      keyExtractor={idOf}
-      estimatedItemSize={columns === 1 ? 110 : 260}
-      recycleItems
-      maintainVisibleContentPosition={false}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={() => Keyboard.dismiss()}
-      showsVerticalScrollIndicator={false}
-      style={styles.list}
-      ListHeaderComponent={<View style={styles.cell}>{header}</View>}
-      ListEmptyComponent={empty}
-      renderItem={({ item }) => (
-        <View style={styles.cell}>
-          <WorkoutCard video={item} sideways={columns === 1} />
-        </View>
-      )}
-    />
+    <View style={styles.list}>
+      <LegendList
+        ref={ref}
+        key={columns}
+        data={videos}
+        numColumns={columns}
+        keyExtractor={idOf}
+        estimatedItemSize={columns === 1 ? 110 : 260}
+        recycleItems
+        maintainVisibleContentPosition={false}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
+        showsVerticalScrollIndicator={false}
+        ListHeaderComponent={<View style={styles.cell}>{header}</View>}
+        ListEmptyComponent={empty}
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <WorkoutCard video={item} sideways={columns === 1} />
+          </View>
+        )}
+      />
+    </View>
   );
 }
 

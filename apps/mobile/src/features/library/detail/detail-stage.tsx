@@ -9,6 +9,7 @@ import { CategoryBadge } from '@/ui/badge';
 import { IconButton } from '@/ui/icon-button';
 import { Inline } from '@/ui/stack';
 import { Stage } from '@/ui/stage';
+import { GroundContext } from '@/ui/theme';
 import { CoverStill } from '../cover-still';
 import { useFavourite } from '../favourites/use-favourite';
 
@@ -22,22 +23,26 @@ export function HeartButton({ video }: { video: Video }): ReactNode {
 export function DetailStage({ video, swaps }: { video: Video; swaps?: Swap[] }): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
-    <Stage style={{ paddingTop: top }}>
-      <View style={[styles.picture, video.script && styles.coach]}>
-        <CoverStill video={video} swaps={swaps} />
-      </View>
-      <Inline justify="space-between" style={[styles.controls, { top: top + 12 }]}>
-        <BackButton />
-        <CategoryBadge category={video.category} />
-        <HeartButton video={video} />
-      </Inline>
-    </Stage>
+    <View>
+      <Stage style={{ paddingTop: top }}>
+        <View style={[styles.picture, video.script && styles.coach]}>
+          <CoverStill video={video} swaps={swaps} />
+        </View>
+      </Stage>
+      <GroundContext value="stage">
+        <Inline justify="space-between" style={[styles.controls, { top: top + 12 }]}>
+          <BackButton />
+          <CategoryBadge category={video.category} />
+          <HeartButton video={video} />
+        </Inline>
+      </GroundContext>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: 16 / 9 },
   // She stands clear of the badge, in a frame not so wide that a floor pose loses its top.
-  coach: { alignSelf: 'center', maxWidth: 330, aspectRatio: 1.4, marginTop: 40 },
+  coach: { alignSelf: 'center', maxWidth: 330, aspectRatio: 1.4, marginTop: 48 },
   controls: { position: 'absolute', left: 20, right: 20 },
 });

@@ -38,7 +38,7 @@ function MoveRow({ segment, onPress }: { segment: Segment; onPress: () => void }
   const { cramped } = useLayout();
   const { move, reps, durationSec, side } = segment;
   const dose = (
-    <Stack align={cramped ? 'flex-start' : 'flex-end'}>
+    <>
       <Text variant="label" color="muted">
         {reps ? plural(reps, 'rep') : `${durationSec} sec`}
       </Text>
@@ -47,7 +47,7 @@ function MoveRow({ segment, onPress }: { segment: Segment; onPress: () => void }
           each side
         </Text>
       )}
-    </Stack>
+    </>
   );
   return (
     <Row
@@ -55,10 +55,14 @@ function MoveRow({ segment, onPress }: { segment: Segment; onPress: () => void }
       detail={
         <>
           <Remark {...segment} />
-          {cramped && dose}
+          {cramped && (
+            <Inline wrap gap={4}>
+              {dose}
+            </Inline>
+          )}
         </>
       }
-      value={cramped ? undefined : dose}
+      value={cramped ? undefined : <Stack align="flex-end">{dose}</Stack>}
       leading={
         <Stage size={56}>
           <MoveStill move={move} />

@@ -8,12 +8,13 @@ import { videoRoute } from '@/media/video-routes';
 import { useOnline } from '@/services/use-online';
 import { useRecords } from '@/store/use-records';
 import { Button } from '@/ui/button';
+import { Columns } from '@/ui/columns';
 
 export function StartButtons({ video, dayId }: { video: Video; dayId?: string }): ReactNode {
   const playsOffline = usePlaysOffline(useRecords((records) => records.fit));
   const isOnline = useOnline();
   return (
-    <>
+    <Columns min={230}>
       <Button
         label="Start"
         icon={Play}
@@ -23,6 +24,6 @@ export function StartButtons({ video, dayId }: { video: Video; dayId?: string })
         onPress={() => router.push(videoRoute('/player', video.id, { day: dayId }))}
       />
       <LiveButton label="Do live with a friend" videoId={video.id} host />
-    </>
+    </Columns>
   );
 }

@@ -1,0 +1,168 @@
+import { clipPath, stillPath } from '@coach/core/catalogue/move';
+import { isWorkout, type Video } from '@coach/core/catalogue/video';
+import { clipsOf } from '@coach/core/cut/clips';
+import { cut } from '@coach/core/cut/cut';
+import { STANDARD_FIT } from '@coach/core/profile/fit';
+import type { Records } from '@coach/core/records/records';
+import { aFilm } from '@coach/core/test/films';
+import { shippedCatalogue } from '@coach/core/test/media';
+import { aProfile } from '@coach/core/test/records';
+import type { Page } from '@playwright/test';
+import { expectPlaying, waitForMedia } from './support/player';
+import { readRecords, seedRecords } from './support/records';
+import { expect, test } from './support/test';
+
+const catalogue = shippedCatalogue();
+const workouts = catalogue.videos.filter(isWorkout);
+
+const cards = (page: Page) => page.getByRole('link', { name: /, \d+ min, / });
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const expectCount = (page: Page, count: number) =>
+  expect(page.getByText(new RegExp(`^${count} workouts?$`))).toBeVisible();
+const hasMove = ({ script = [] }: Video, id: string) =>
+  script.some(({ steps }) => steps.some(([move]) => move === id));
+
+async function open(page: Page, path: string, records: Partial<Records> = {}) {
+  await seedRecords(page, { profile: aProfile(), fit: STANDARD_FIT, ...records });
+  await page.goto(path);
+}
+
+/** Lets only these clips download. The others fail, so that they hold up none. */
+async function allowClips(page: Page, paths: string[]) {
+  await page.route('**/media/clips/*', (route) =>
+    paths.some((path) => route.request().url().endsWith(path))
+      ? route.continue()
+      : route.fulfill({ status: 404 }),
+  );
+}
+
+test('acceptance 3: filtering by yoga, beginner and under 20 minutes, and clearing the filters', async ({
+  page,
+}) => {
+  await open(page, '/library');
+  await expectCount(page, catalogue.videos.length);
+
+  await page.getByRole('checkbox', { name: 'Yoga' }).click();
+  await button(page, 'Any level').click();
+  await page.getByRole('radio', { name: 'Beginner' }).click();
+  await button(page, 'Any duration').click();
+  await page.getByRole('radio', { name: 'Under 20 min' }).click();
+
+  const matching = catalogue.videos.filter(
+    (video) => video.category === 'yoga' && video.level === 'beginner' && video.durationSec < 1200,
+  );
+  await expectCount(page, matching.length);
+  // The list draws only what is in view, so the window grows to show all of it.
+  await page.setViewportSize({ width: 1000, height: 2400 });
+  await expect
+    .poll(() => cards(page).evaluateAll((all) => all.map((card) => card.ariaLabel).sort()))
+    .toEqual(
+      matching.map(({ title, durationSec }) => `${title}, Yoga, ${durationSec / 60} min, Beginner`).sort(),
+    );
+
+  await button(page, 'Clear filters').click();
+  await expectCount(page, catalogue.videos.length);
+  await expect(page.getByRole('link', { name: /, Strength, / }).first()).toBeVisible();
+  expect(await cards(page).count()).toBeLessThan(100);
+});
+
+test('search finds moves whatever their case, accents and order, and says when nothing matches', async ({
+  page,
+}) => {
+  await open(page, '/library');
+  const search = page.getByRole('searchbox');
+  await search.pressSequentially('PÍGEON advanced');
+  await expectCount(page, workouts.filter((workout) => hasMove(workout, 'pigeon')).length);
+
+  await search.fill('trampoline');
+  await expect(page.getByRole('heading', { name: 'No workouts match' })).toBeVisible();
+  await button(page, 'Clear filters').click();
+  await expect(search).toHaveValue('');
+  await expectCount(page, catalogue.videos.length);
+});
+
+test('acceptance 8: a favourite outlasts a restart, and is gone once removed', async ({ page }) => {
+  const [{ title }] = workouts;
+  const row = page.getByRole('link', { name: new RegExp(`^${title}\\b`) });
+  await open(page, '/library');
+  await row.click();
+  await button(page, 'Add to favourites').click();
+
+  await page.goto('/library');
+  await button(page, 'Favourites').click();
+  await button(page, `Remove ${title} from favourites`).click();
+  await expect(row).toBeHidden();
+  await button(page, 'Undo').click();
+
+  const { x, y, width } = (await row.boundingBox())!;
+  await page.mouse.move(x + width - 20, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + 60, y + 40, { steps: 12 });
+  await page.mouse.up();
+  await expect(page.getByRole('heading', { name: 'No favourites yet' })).toBeVisible();
+  expect((await readRecords(page)).favourites).toEqual([]);
+
+  await button(page, 'Open the Library').click();
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+});
+
+test('Video Detail says what was swapped and why, and shows a move moving', async ({ page }) => {
+  const workout = workouts.find((each) => each.category === 'strength' && hasMove(each, 'reverse_lunge'))!;
+  const fit = { equipment: [], limits: ['knees' as const] };
+  const { swaps } = cut(workout, catalogue, { fit });
+  const { from, to } = swaps.find((swap) => swap.to.mode === 'reps')!;
+  await allowClips(page, [clipPath(to.take.loop)]);
+  await open(page, `/video#${workout.id}`, { fit });
+
+  await expect(page.getByText(/^\d moves? swapped for your knees\.$/)).toBeVisible();
+  await expect(page.getByText('Reverse lunge', { exact: true })).toHaveCount(0);
+  await page
+    .getByRole('button', { name: `${to.name} In place of ${from.name}` })
+    .first()
+    .click();
+  await expect(page.getByRole('dialog').getByRole('listitem')).toContainText(to.instructions);
+  await expectPlaying(page);
+});
+
+test('a filmed video says that it cannot be changed for her', async ({ page }) => {
+  const { moves, rests } = catalogue;
+  await page.route('**/v1/catalogue', (route) =>
+    route.fulfill({ json: { moves, rests, videos: [aFilm({ suits: ['knees'] })] } }),
+  );
+  await open(page, '/video#film', { fit: { equipment: [], limits: ['knees', 'pregnant'] } });
+  await expect(
+    page.getByText('It isn’t marked as suitable for pregnancy, so I keep it out of your plan.'),
+  ).toBeVisible();
+});
+
+test('offline, the Library shows its banner and just what will play, with thumbnails', async ({
+  page,
+  context,
+}) => {
+  const pathsOf = (workout: (typeof workouts)[number]) =>
+    clipsOf(cut(workout, catalogue, { fit: STANDARD_FIT })).map(clipPath);
+  const longest = workouts.find(({ category, durationSec }) => category === 'yoga' && durationSec === 3600)!;
+  const saved = pathsOf(longest);
+  const playable = workouts.filter((workout) => pathsOf(workout).every((path) => saved.includes(path)));
+  await allowClips(page, saved);
+  await open(page, '/library');
+  await expect(page.getByRole('progressbar', { name: 'Saving workouts to play offline' })).toBeVisible();
+  await waitForMedia(page, [...saved, ...catalogue.moves.map(({ still }) => stillPath(still))]);
+
+  await context.setOffline(true);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await expectCount(page, playable.length);
+  const card = page.getByRole('link', { name: new RegExp(`^${playable[0].title},`) });
+  await expect
+    .poll(() => card.locator('img').evaluate((still: HTMLImageElement) => still.naturalWidth))
+    .toBeGreaterThan(0);
+
+  await card.click();
+  await expect(button(page, 'Do live with a friend')).toBeDisabled();
+  await expect(page.getByText('Needs internet')).toBeVisible();
+  await expect(button(page, 'Start')).toBeEnabled();
+
+  await button(page, 'Back').click();
+  await context.setOffline(false);
+  await expectCount(page, catalogue.videos.length);
+});
