@@ -26,8 +26,18 @@ function project(platform) {
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    testPathIgnorePatterns: ['<rootDir>/plugins/'],
     setupFiles: ['<rootDir>/test/native-modules.js'],
   };
 }
 
-module.exports = { testTimeout: 180_000, projects: [project('ios'), project('android')] };
+const nativeConfig = {
+  displayName: 'Config',
+  roots: ['<rootDir>/plugins'],
+  transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+};
+
+// Expo's own fetch is native code. Without it the tests have Node's.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+module.exports = { testTimeout: 180_000, projects: [project('ios'), project('android'), nativeConfig] };
