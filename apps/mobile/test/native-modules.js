@@ -4,3 +4,10 @@ jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
+
+// These libraries' own JavaScript does load, once something stands in for the native half.
+Object.assign(globalThis.expo.modules, {
+  ExpoSecureStore: require('./phone-keychain').secureStoreModule,
+  ExpoSpeech: require('./phone-speech').speechModule,
+  ExpoVideo: require('./phone-video').videoModule,
+});

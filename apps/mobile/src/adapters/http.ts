@@ -1,5 +1,6 @@
 import { apiErrorSchema, type ApiErrorBody } from '@coach/core/api-error';
 import { ServerError } from '@/services/server-error';
+import { bodyUntil } from './response-body';
 
 const TIMEOUT_MS = 15_000;
 
@@ -17,6 +18,7 @@ async function exchange(
 ): Promise<[Response, string]> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+  const stop = signal ?? timeout.signal;
   try {
     const response = await fetch(url, {
       method,
@@ -25,9 +27,9 @@ async function exchange(
         ...(token && { authorization: `Bearer ${token}` }),
       },
       body: body && JSON.stringify(body),
-      signal: signal ?? timeout.signal,
+      signal: stop,
     });
-    return [response, await response.text()];
+    return [response, await bodyUntil(stop, response.text())];
   } catch {
     throw new ServerError('unreachable', 'The server did not answer');
   } finally {

@@ -3,6 +3,15 @@ import { ACCOUNT_SOCKET_PATH, finalCloseOf, roomPath, SOCKET_PROTOCOL } from '@c
 import type { ZodType } from 'zod';
 import type { Connection, Listener, LiveChannel } from '@/services/live';
 
+/** A newer server may say things that this app does not know, and on a phone an uncaught error ends the app. */
+function read<Message>(data: unknown, schema: ZodType<Message>): Message | undefined {
+  try {
+    return schema.parse(JSON.parse(String(data)));
+  } catch {
+    return undefined;
+  }
+}
+
 function connect<Message>(
   url: string,
   secret: string,
@@ -12,9 +21,8 @@ function connect<Message>(
   const socket = new WebSocket(url, [SOCKET_PROTOCOL, secret]);
   socket.onclose = ({ code }) => listener.onClose(finalCloseOf(code));
   socket.onmessage = ({ data }) => {
-    // A newer server may say things that this app does not know.
-    const message = schema.safeParse(JSON.parse(String(data)));
-    if (message.success) listener.onMessage(message.data);
+    const message = read(data, schema);
+    if (message) listener.onMessage(message);
   };
   return {
     send(message) {
@@ -23,7 +31,9 @@ function connect<Message>(
     close() {
       socket.onclose = null;
       socket.onmessage = null;
+      // Android ignores this while the socket is connecting. It would open later, and unseat her next one.
       socket.close();
+      socket.onopen = () => socket.close();
     },
   };
 }

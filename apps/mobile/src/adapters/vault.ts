@@ -7,6 +7,7 @@ const KEY = 'account';
 export function deviceVault(): Vault {
   // The iOS keychain outlives the app and MMKV does not, so the mark keeps a new install signed out.
   const marks = createMMKV({ id: 'vault' });
+  if (!marks.contains(KEY)) deleteItemAsync(KEY).catch(() => undefined);
   return {
     read: () => (marks.contains(KEY) ? getItem(KEY) : null),
     async write(secret) {

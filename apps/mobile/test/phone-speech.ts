@@ -1,0 +1,6 @@
+export const spoken: string[] = [];
+
+export const speechModule = {
+  speak: async (_id: string, text: string) => void spoken.push(text),
+  stop: async () => {},
+};
