@@ -1,1 +1,2 @@
+export { AppError as ErrorBoundary } from '@/shell/error-screen';
 export { RootLayout as default } from '@/shell/root-layout';

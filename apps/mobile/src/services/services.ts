@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { AuthService, Vault } from './account';
 import type { Connectivity } from './connectivity';
+import type { CrashReporter } from './crash-reporter';
 import type { DataServices } from './data';
 import type { InviteSharing, LiveChannel, LiveSessions } from './live';
 import type { MediaServices } from './media';
@@ -16,6 +17,7 @@ export interface BackendServices {
 /** Everything outside the app. An entry point hands it in. */
 export interface Services extends BackendServices, DataServices, MediaServices {
   connectivity: Connectivity;
+  crashReporter: CrashReporter;
   vault: Vault;
   inviteSharing: InviteSharing;
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { usePlanKeeper } from '@/planning/use-plan-keeper';
 import { ReminderKeeper } from '@/reminding/reminder-keeper';
 import { useRecords } from '@/store/use-records';
+import { KeeperBoundary } from './keeper-boundary';
 
 /** Every screen that needs a profile. Without one, and so after "Delete all my data", she is in Onboarding. */
 export function MainLayout(): ReactNode {
@@ -10,12 +11,21 @@ export function MainLayout(): ReactNode {
   return onboarded ? <MainStack /> : <Redirect href="/onboarding" />;
 }
 
-function MainStack(): ReactNode {
+function PlanKeeper(): ReactNode {
   usePlanKeeper();
+  return null;
+}
+
+function MainStack(): ReactNode {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
-      <ReminderKeeper />
+      <KeeperBoundary keeps="your plan">
+        <PlanKeeper />
+      </KeeperBoundary>
+      <KeeperBoundary keeps="your reminders">
+        <ReminderKeeper />
+      </KeeperBoundary>
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useMediaSync } from '@/media/use-media-sync';
 import { RecordsProvider } from '@/store/records-provider';
 import { useFontsSettled } from '@/ui/fonts';
 import { ToastHost } from '@/ui/toast';
+import { ScreenError } from './error-screen';
 import { Themed } from './themed';
 
 export function RootLayout(): ReactNode {
@@ -24,7 +25,7 @@ export function RootLayout(): ReactNode {
       <Themed>
         <RecordsProvider>
           <AccountProvider>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenError} />
           </AccountProvider>
           <ToastHost />
         </RecordsProvider>

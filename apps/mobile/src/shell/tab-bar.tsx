@@ -43,6 +43,9 @@ export function TabBar({
       style={[
         rail ? styles.rail : styles.bar,
         { backgroundColor: colors.canvas, borderColor: colors.line, paddingBottom: insets.bottom },
+        rail
+          ? { paddingTop: Math.max(insets.top + 8, 32) }
+          : { paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
       <View role="tablist" aria-label="Sections" style={rail ? styles.railTabs : styles.barTabs}>
@@ -81,7 +84,7 @@ const styles = StyleSheet.create({
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
   pill: { paddingHorizontal: 17, paddingVertical: 4, borderRadius: RADIUS.pill },
-  rail: { width: WIDTH.rail, paddingHorizontal: 16, paddingTop: 32, borderRightWidth: 1 },
+  rail: { width: WIDTH.rail, paddingHorizontal: 16, borderRightWidth: 1 },
   railTabs: { gap: 4 },
   railTab: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14, borderRadius: RADIUS.pill },
 });
