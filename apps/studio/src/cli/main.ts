@@ -13,7 +13,7 @@ const COMMANDS: Record<string, Command> = {
   },
   still: { usage: 'id[:pose[:yaw]]... [--size 700] [--out out/still.png]', load: () => import('./still') },
   render: { usage: '[ids] [--jobs 4] [--media media]', load: () => import('./render') },
-  compose: { usage: '', load: () => import('../compose/command') },
+  compose: { usage: '[--media media]', load: () => import('../compose/command') },
   'add-film': { usage: '--help', load: () => import('../films/command') },
   'check-catalogue': { usage: '[--media media]', load: () => import('../films/check-command') },
 };
