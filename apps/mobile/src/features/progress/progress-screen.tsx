@@ -6,16 +6,21 @@ import type { ReactNode } from 'react';
 import { useToday } from '@/planning/use-today';
 import { useRecords } from '@/store/use-records';
 import { IconButton } from '@/ui/icon-button';
+import { useLayout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { HISTORY_ROW_HEIGHT, HistoryRow } from './history-row';
 import { NoProgress } from './no-progress';
 import { Overview } from './overview';
 import { useSpan } from './use-span';
 
+/** Roughly. Without it the list would first draw a screenful of rows that the charts then push out of view. */
+const OVERVIEW_HEIGHT = { stacked: 550, sideBySide: 350 };
+
 const idOf = (log: WorkoutLog): string => log.id;
 
 export function ProgressScreen(): ReactNode {
   const logs = useRecords((records) => records.logs);
+  const { size } = useLayout();
   const today = useToday();
   const span = useSpan(logs, today);
   const add = (
@@ -36,6 +41,7 @@ export function ProgressScreen(): ReactNode {
         extraData={today}
         keyExtractor={idOf}
         estimatedItemSize={HISTORY_ROW_HEIGHT}
+        estimatedHeaderSize={size === 'phone' ? OVERVIEW_HEIGHT.stacked : OVERVIEW_HEIGHT.sideBySide}
         recycleItems
         showsVerticalScrollIndicator={false}
         ListHeaderComponent={<Overview span={span} />}

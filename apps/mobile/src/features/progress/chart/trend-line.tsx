@@ -29,7 +29,13 @@ export function TrendLine({ plot, points, ink, shaded }: Props): ReactNode {
         shape={curveLinear}
       >
         {shaded && <Shade ink={ink} />}
-        <LineChart.Path color={ink} width={2.5} showInactivePath={false} pathProps={STILL_LINE} />
+        <LineChart.Path
+          color={ink}
+          width={2.5}
+          showInactivePath={false}
+          animationDuration={0}
+          pathProps={STILL_LINE}
+        />
       </LineChart>
     </LineChart.Provider>
   );
