@@ -4,7 +4,7 @@ import { aSchedule } from '@coach/core/test/plans';
 import { aProfile } from '@coach/core/test/records';
 import type { Page } from '@playwright/test';
 import { changeDay, dayCards } from './support/plan';
-import { seedRecords } from './support/records';
+import { readRecords, seedRecords } from './support/records';
 import { expect, test } from './support/test';
 
 const catalogue = shippedCatalogue();
@@ -63,8 +63,14 @@ test('Today shows the length that Shorter and Easier give, and starts that cut',
 
   await page.getByRole('checkbox', { name: 'Easier today' }).check();
   await page.getByRole('button', { name: 'Start' }).click();
-  const [{ id, videoId }] = schedule.days;
-  await expect(page).toHaveURL(`/player?day=${id}&easier=1&shorter=1&resume=1#${videoId}`);
+  const [{ id, videoId, targetSets, targetReps }] = schedule.days;
+  await expect
+    .poll(async () => (await readRecords(page)).checkpoint)
+    .toMatchObject({
+      videoId,
+      planDayId: id,
+      cut: { easier: true, shorter: true, targets: { sets: targetSets, reps: targetReps } },
+    });
 });
 
 test('with no plan, Today leads to Onboarding, and offline a friend needs internet', async ({

@@ -5,11 +5,13 @@ import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getCatalogue } from '@/media/catalogue';
 import type { PlanGenerator } from '@/services/plan-generator';
+import { ServicesContext, type Services } from '@/services/services';
 import { openRecordStore } from '@/store/record-store';
 import { RecordStoreContext } from '@/store/use-records';
 import { localPlanGenerator } from '../../dev/stand-ins/plan-generator';
 import { memoryStorage } from '../../test/data-services';
 import { askPlanner } from './ask-planner';
+import { useGeneration } from './use-generation';
 import { usePlanKeeper } from './use-plan-keeper';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 4, 9) }));
@@ -69,4 +71,26 @@ describe('the plan keeper', () => {
     act(() => void store.change(() => ({ fit: { equipment: [], limits: ['postpartum'] } })));
     expect(getCatalogue().videoById.get(monday()?.videoId ?? '')?.level).toBe('beginner');
   });
+});
+
+test('a health answer that she gives while a plan is on its way is kept, and shapes that plan', async () => {
+  const store = openRecordStore(memoryStorage());
+  store.change(() => ({ profile: aProfile() }));
+  const services = { planGenerator: localPlanGenerator() } as Services;
+  const { result } = renderHook(() => useGeneration(), {
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        <RecordStoreContext value={store}>{children}</RecordStoreContext>
+      </ServicesContext>
+    ),
+  });
+
+  await act(async () => {
+    result.current.renew();
+    store.change(() => ({ fit: { equipment: [], limits: ['postpartum'] } }));
+    await jest.advanceTimersByTimeAsync(0);
+  });
+  const { fit, plans } = store.records();
+  expect(fit.limits).toEqual(['postpartum']);
+  expect(getCatalogue().videoById.get(plans[0]?.days[0]?.videoId ?? '')?.level).toBe('beginner');
 });

@@ -5,10 +5,11 @@ import { withNewPlan } from '@coach/core/plan/succession';
 import { templatePlan } from '@coach/core/plan/template';
 import type { Fit } from '@coach/core/profile/fit';
 import type { Profile } from '@coach/core/profile/profile';
+import type { Records } from '@coach/core/records/records';
 import { useEffect, useRef, useState } from 'react';
 import { getCatalogue } from '@/media/catalogue';
 import { useServices } from '@/services/services';
-import { useChangeRecords } from '@/store/use-records';
+import { useRecordStore } from '@/store/use-records';
 import { showToast } from '@/ui/toast';
 import { askPlanner } from './ask-planner';
 import { newStamp } from './stamp';
@@ -18,9 +19,14 @@ interface Answers {
   fit: Fit;
 }
 
+/** Read afresh each time: she may change her answers in Settings while a plan is on its way. */
+type AnswersOf = (records: Records) => Answers;
+
 export interface Generation {
   status: 'idle' | 'working' | 'failed';
   start: (answers: Answers) => void;
+  /** Starts from the answers that she has saved. */
+  renew: (changes?: Partial<Profile>) => void;
   retry: () => void;
   takeStandardPlan: () => void;
   cancel: () => void;
@@ -31,50 +37,57 @@ const FALLBACK_NOTICES = {
   invalid: 'The planner’s answer didn’t pass my checks, so I made you a standard plan.',
 };
 
-const requestFor = ({ profile }: Answers): PlanRequest =>
-  planRequest(profile, localDate(new Date()), getCatalogue());
-const standardPlan = (answers: Answers): Schedule =>
-  templatePlan(requestFor(answers), getCatalogue(), newStamp());
-
 /** Makes her a plan. Her answers and the plan are saved together, and until then nothing of hers changes. */
 export function useGeneration(onDone?: () => void): Generation {
   const { planGenerator } = useServices();
-  const change = useChangeRecords();
-  const [attempt, setAttempt] = useState<{ status: 'working' | 'failed'; answers: Answers }>();
+  const { records, change } = useRecordStore();
+  const [attempt, setAttempt] = useState<{ status: 'working' | 'failed'; answersOf: AnswersOf }>();
   const waiting = useRef<AbortController>(undefined);
   useEffect(() => () => waiting.current?.abort(), []);
 
-  function adopt(fresh: Schedule, { profile, fit }: Answers, notice?: string): void {
-    const fitting = { catalogue: getCatalogue(), fit };
-    const saved = change(({ plans }) => ({
-      profile,
-      fit,
-      plans: withNewPlan(plans, fresh, profile.id, fitting),
-    }));
+  function requestFor(answersOf: AnswersOf): PlanRequest {
+    return planRequest(answersOf(records()).profile, localDate(new Date()), getCatalogue());
+  }
+
+  function adopt(fresh: Schedule, answersOf: AnswersOf, notice?: string): void {
+    const saved = change((current) => {
+      const { profile, fit } = answersOf(current);
+      const plans = withNewPlan(current.plans, fresh, profile.id, { catalogue: getCatalogue(), fit });
+      return { profile, fit, plans };
+    });
     setAttempt(undefined);
     if (!saved) return;
     if (notice) showToast(notice);
     onDone?.();
   }
 
-  async function generate(answers: Answers): Promise<void> {
+  function fallBack(answersOf: AnswersOf, notice?: string): void {
+    adopt(templatePlan(requestFor(answersOf), getCatalogue(), newStamp()), answersOf, notice);
+  }
+
+  async function generate(answersOf: AnswersOf): Promise<void> {
     waiting.current?.abort();
     waiting.current = new AbortController();
     const { signal } = waiting.current;
-    setAttempt({ status: 'working', answers });
+    setAttempt({ status: 'working', answersOf });
 
-    const outcome = await askPlanner(planGenerator, requestFor(answers), getCatalogue(), signal);
+    const outcome = await askPlanner(planGenerator, requestFor(answersOf), getCatalogue(), signal);
     if (signal.aborted) return;
-    if (outcome === 'unreachable') setAttempt({ status: 'failed', answers });
-    else if (typeof outcome === 'string') adopt(standardPlan(answers), answers, FALLBACK_NOTICES[outcome]);
-    else adopt(outcome, answers);
+    if (outcome === 'unreachable') setAttempt({ status: 'failed', answersOf });
+    else if (typeof outcome === 'string') fallBack(answersOf, FALLBACK_NOTICES[outcome]);
+    else adopt(outcome, answersOf);
   }
 
   return {
     status: attempt?.status ?? 'idle',
-    start: (answers) => void generate(answers),
-    retry: () => void (attempt && generate(attempt.answers)),
-    takeStandardPlan: () => attempt && adopt(standardPlan(attempt.answers), attempt.answers),
+    start: (answers) => void generate(() => answers),
+    renew(changes) {
+      const { profile } = records();
+      if (profile)
+        void generate((now) => ({ profile: { ...(now.profile ?? profile), ...changes }, fit: now.fit }));
+    },
+    retry: () => void (attempt && generate(attempt.answersOf)),
+    takeStandardPlan: () => attempt && fallBack(attempt.answersOf),
     cancel() {
       waiting.current?.abort();
       setAttempt(undefined);

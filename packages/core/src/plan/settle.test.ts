@@ -15,9 +15,9 @@ describe('a week that has ended', () => {
   test.each([
     { done: 4, effort: 5, factor: 1.1, reason: 'Last week went well, so I added a few reps.' },
     { done: 4, effort: 6, factor: 1.1, reason: 'Last week went well, so I added a few reps.' },
-    { done: 4, effort: 7, factor: 1, reason: 'Last week was about right, so this one stays the same.' },
-    { done: 3, effort: 3, factor: 1, reason: 'Last week was about right, so this one stays the same.' },
-    { done: 2, effort: 8, factor: 1, reason: 'Last week was about right, so this one stays the same.' },
+    { done: 4, effort: 7, factor: 1, reason: 'Last week was about right. This one stays the same.' },
+    { done: 3, effort: 3, factor: 1, reason: 'Last week was about right. This one stays the same.' },
+    { done: 2, effort: 8, factor: 1, reason: 'Last week was about right. This one stays the same.' },
     { done: 1, effort: 5, factor: 0.9, reason: 'Last week was a lot, so this one is lighter.' },
     { done: 0, effort: 5, factor: 0.9, reason: 'Last week was a lot, so this one is lighter.' },
     { done: 4, effort: 9, factor: 0.9, reason: 'Last week felt very hard, so this one is lighter.' },

@@ -20,7 +20,6 @@ const stopAsking = (): void => router.setParams({ regenerate: undefined });
 export function PlanScreen(): ReactNode {
   const { regenerate: isAsking } = useLocalSearchParams<{ regenerate?: string }>();
   const profile = useRecords((records) => records.profile);
-  const fit = useRecords((records) => records.fit);
   const schedule = useSchedule();
   const generation = useGeneration();
 
@@ -42,7 +41,7 @@ export function PlanScreen(): ReactNode {
   const { plan } = schedule;
   const regenerate = (): void => {
     stopAsking();
-    generation.start({ profile, fit });
+    generation.renew();
   };
   return (
     <Screen

@@ -1,4 +1,3 @@
-import type { Level } from '@coach/core/catalogue/terms';
 import { levelEarned, stoppedAt } from '@coach/core/plan/offers';
 import type { Schedule } from '@coach/core/plan/plan';
 import { recapOf } from '@coach/core/plan/recap';
@@ -27,18 +26,15 @@ export function RecapCard({
   schedule: Schedule;
   generation: Generation;
 }): ReactNode {
-  const profile = useRecords((records) => records.profile);
+  const ownLevel = useRecords(({ profile }) => profile?.fitnessLevel);
   const fit = useRecords((records) => records.fit);
   const logs = useRecords((records) => records.logs);
   const today = useToday();
-  if (!profile) return null;
 
   const { done, planned, minutes, summary } = recapOf(schedule, logs, fit);
   const words = stoppedAt(schedule, logs, today) ? WORDS.back : WORDS.finished;
   const earned = levelEarned(schedule.plan, fit);
-  const nextLevel = earned === profile.fitnessLevel ? undefined : earned;
-  const startAt = (fitnessLevel: Level): void =>
-    generation.start({ profile: { ...profile, fitnessLevel }, fit });
+  const nextLevel = earned === ownLevel ? undefined : earned;
 
   return (
     <Surface radius="panel" padding={20} gap={12}>
@@ -51,11 +47,16 @@ export function RecapCard({
         <Stat label="Workouts done" value={done} unit={` of ${planned}`} />
         <Stat label="Minutes moved" value={minutes} />
       </Columns>
-      {nextLevel && <Button label={`Move up to ${nextLevel}`} onPress={() => startAt(nextLevel)} />}
+      {nextLevel && (
+        <Button
+          label={`Move up to ${nextLevel}`}
+          onPress={() => generation.renew({ fitnessLevel: nextLevel })}
+        />
+      )}
       <Button
         variant={nextLevel ? 'secondary' : 'primary'}
         label={nextLevel ? 'Carry on as I am' : words.next}
-        onPress={() => startAt(profile.fitnessLevel)}
+        onPress={() => generation.renew()}
       />
     </Surface>
   );

@@ -91,10 +91,14 @@ const aWorkoutReturns: SoftRule = ({ weeks: [first = [], , , last = []] }) =>
 const lowImpactFromSixty: SoftRule = ({ trainee, workouts }) =>
   trainee.age < AGE.senior ? null : 1 / (1 + sumOf(workouts, ({ highImpact }) => Number(highImpact)));
 
+/** The first in a week counts for most, so that no week goes without. */
 const balanceFromSixty: SoftRule = ({ trainee, weeks }) => {
   if (trainee.age < AGE.senior) return null;
   const wanted = Math.min(BALANCE_WORKOUTS, trainee.daysPerWeek);
-  return meanOf(weeks, (week) => Math.min(1, sumOf(week, ({ balance }) => Number(balance)) / wanted));
+  return meanOf(weeks, (week) => {
+    const withBalance = week.filter(({ balance }) => balance).length;
+    return Math.sqrt(Math.min(1, withBalance / wanted));
+  });
 };
 
 const atHerLevel: SoftRule = ({ weeks, levelOf }) =>
