@@ -37,13 +37,13 @@ export async function saveWorkout(page: Page, effort = 7): Promise<void> {
 /** The paths of the media that the app has stored. */
 export function storedMedia(page: Page): Promise<string[]> {
   return page.evaluate(async () => {
-    const resultOf = <T>(request: IDBRequest<T>) =>
-      new Promise<T>((resolve) => request.addEventListener('success', () => resolve(request.result)));
     if (!(await indexedDB.databases()).some(({ name }) => name === 'coach-media')) return [];
-    const database = await resultOf(indexedDB.open('coach-media'));
-    const keys = await resultOf(database.transaction('files').objectStore('files').getAllKeys());
-    database.close();
-    return keys.map(String);
+    const opening = indexedDB.open('coach-media');
+    await new Promise((resolve) => opening.addEventListener('success', resolve));
+    const listing = opening.result.transaction('files').objectStore('files').getAllKeys();
+    await new Promise((resolve) => listing.addEventListener('success', resolve));
+    opening.result.close();
+    return listing.result.map(String);
   });
 }
 
@@ -55,14 +55,17 @@ export async function waitForMedia(page: Page, paths: string[]): Promise<void> {
   await expect.poll(missing, { timeout: DOWNLOAD_MS }).toBe(0);
 }
 
-/** The picture of the Player's video or, given a clip's address and a time, of that clip decoded by itself. */
-export function pictureOf(page: Page, clip?: { url: string; atSec: number }): Promise<string> {
+/** The picture of the Player's video or, given a clip and a time, of that clip decoded by itself. */
+export function pictureOf(page: Page, clip?: { src: string; currentTime: number }): Promise<string> {
   return videoOf(page).evaluate(async (playing: HTMLVideoElement, other) => {
-    const video = other ? document.createElement('video') : playing;
-    if (other) Object.assign(video, { preload: 'auto', src: other.url, currentTime: other.atSec });
-    if (other) await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+    const video = other
+      ? Object.assign(document.createElement('video'), { preload: 'auto' }, other)
+      : playing;
+    if (other) await new Promise((resolve) => video.addEventListener('seeked', resolve));
     const canvas = Object.assign(document.createElement('canvas'), { width: 90, height: 90 });
-    canvas.getContext('2d')!.drawImage(video, 0, 0, canvas.width, canvas.height);
+    const pen = canvas.getContext('2d')!;
+    pen.drawImage(video, 0, 0, canvas.width, canvas.height);
+    if (pen.getImageData(0, 0, 1, 1).data[3] === 0) throw new Error('The video has no picture yet');
     return canvas.toDataURL();
   }, clip);
 }

@@ -28,7 +28,8 @@ export function SeekBar({ playback, onSeek }: Props): ReactNode {
   const shownSec = draggedSec ?? positionSec;
 
   function secondsAt({ nativeEvent }: GestureResponderEvent): number {
-    return clamp((nativeEvent.pageX - frame.current.left) / frame.current.width, 0, 1) * durationSec;
+    const share = (nativeEvent.pageX - frame.current.left) / frame.current.width;
+    return Math.round(clamp(share, 0, 1) * durationSec);
   }
 
   const slider: ViewProps | undefined = onSeek && {
