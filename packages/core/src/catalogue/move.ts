@@ -8,17 +8,18 @@ export const PARTS = ['warmup', 'main', 'cooldown'] as const;
 export const partSchema = z.enum(PARTS);
 export type Part = z.infer<typeof partSchema>;
 
-const POSITIONS = [
+/** From standing down to lying. */
+export const POSITIONS = [
   'standing',
   'chair',
   'mixed',
   'plank',
   'quadruped',
   'kneeling',
-  'seated',
-  'supine',
   'prone',
+  'seated',
   'side_lying',
+  'supine',
 ] as const;
 
 const PATTERNS = [

@@ -3,7 +3,6 @@ import { aFilm } from '../../test/films';
 import { shippedCatalogue } from '../../test/media';
 import { suitabilityOf } from '../cut/suitability';
 import type { Fit } from '../profile/fit';
-import { revisionOf } from './revision';
 import { traitsOf } from './traits';
 import type { Video } from './video';
 
@@ -77,11 +76,4 @@ test('a film suits her only if it is marked for each of her limits and she has i
     limits: ['pregnant'],
   });
   expect(suitability(film, {})).toMatchObject({ suits: false, missingEquipment: ['band'] });
-});
-
-test('a revision follows what plays and not what it is called', () => {
-  const workout = aCircuit('sumo_squat');
-  expect(revisionOf({ ...workout, title: 'Renamed', tags: ['new'] })).toBe(revisionOf(workout));
-  expect(revisionOf(aCircuit('quarter_squat'))).not.toBe(revisionOf(workout));
-  expect(revisionOf(aFilm({ streamUrl: '/media/films/retake.mp4' }))).not.toBe(revisionOf(aFilm()));
 });

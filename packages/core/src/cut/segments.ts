@@ -8,7 +8,7 @@ import { herMove, type CutBlock, type CutStep } from './cut-block';
 import type { Repertoire } from './repertoire';
 import { looped, moveShots, restShots, type Rests } from './shots';
 import { holdBaseline } from './targets';
-import type { Segment, Shot } from './timeline';
+import type { Segment } from './timeline';
 
 /** What each side of her move gets of the time at hand: whole reps, and no more work than the slot asks for. */
 function doseIn({ block, step }: Slot<CutStep>, availableSec: number): { sec: number; reps?: number } {

@@ -12,7 +12,7 @@ interface Loss {
   limits: Limit[];
 }
 
-export interface Suitability extends Loss {
+interface Suitability extends Loss {
   /** Whether the video may go in her plan. */
   suits: boolean;
   missingEquipment: Equipment[];

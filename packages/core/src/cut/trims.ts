@@ -6,7 +6,7 @@ const REST_STEP_SEC = 5;
 const FEWEST_MOVES = 2;
 
 /** Takes one small thing out of the main part, or gives nothing when there is no such thing left. */
-export type Trim = (blocks: CutBlock[]) => CutBlock[] | undefined;
+type Trim = (blocks: CutBlock[]) => CutBlock[] | undefined;
 
 function without(blocks: CutBlock[], step: CutStep | undefined): CutBlock[] | undefined {
   if (!step) return undefined;

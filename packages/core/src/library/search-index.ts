@@ -11,7 +11,7 @@ export interface Phrase {
   videos: number[];
 }
 
-export type SearchIndex = Record<'titles' | 'labels' | 'moves', Phrase[]>;
+type SearchIndex = Record<'titles' | 'labels' | 'moves', Phrase[]>;
 
 /** "No jumping" is one word, or it would find jumping jacks. */
 export const searchWords = (text: string): string => plainWords(text).replace(/\bno /g, 'no');

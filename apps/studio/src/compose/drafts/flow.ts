@@ -1,4 +1,4 @@
-import type { MoveFacts, Pattern } from '@coach/core/catalogue/move';
+import { POSITIONS, type MoveFacts, type Pattern } from '@coach/core/catalogue/move';
 import { sumOf } from '@coach/core/numbers';
 import type { Block } from '@coach/core/workout/blocks';
 import { perSide, withBothSides } from '@coach/core/workout/sides';
@@ -12,21 +12,8 @@ const LONGEST_PAUSE_SEC = 25;
 const STRONG_POSE_SEC = 45;
 const STRONG_POSES: Pattern[] = ['standing_pose', 'balance', 'backbend', 'core', 'inversion'];
 
-const WAY_DOWN: MoveFacts['position'][] = [
-  'standing',
-  'chair',
-  'mixed',
-  'plank',
-  'quadruped',
-  'kneeling',
-  'prone',
-  'seated',
-  'side_lying',
-  'supine',
-];
-
 /** Ranks moves from standing to lying, so that she works her way down once. */
-export const depthOf = (move: MoveFacts): number => WAY_DOWN.indexOf(move.position);
+export const depthOf = (move: MoveFacts): number => POSITIONS.indexOf(move.position);
 
 export const inBeats = (sec: number): number => BEAT_SEC * Math.round(sec / BEAT_SEC);
 

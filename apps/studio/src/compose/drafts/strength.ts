@@ -6,7 +6,7 @@ import { shuffled } from '@coach/core/random';
 import type { Block, Step } from '@coach/core/workout/blocks';
 import { patternsFor } from '@coach/core/workout/rules/strength';
 import { hasTwoSides, withBothSides } from '@coach/core/workout/sides';
-import { BASELINE_REPS, MOST, OPTIONAL_SHARE } from '@coach/core/workout/thresholds';
+import { BASELINE_REPS, MOST } from '@coach/core/workout/thresholds';
 import type { Brief, Draft } from '../recipe';
 import { warmUp, withCoolDown } from './bookends';
 import { mainSecOf, withBreaks } from './breaks';
@@ -15,6 +15,9 @@ import { circuitsOf } from './circuits';
 
 const RESTS = [20, 25, 30];
 const LONGEST_REST_SEC = 40;
+/** Marking stops just past this, which comes to about a third. */
+const LEAST_OPTIONAL_SHARE = 0.29;
+const ANOTHER_SET_FROM_MINUTES = [15, 25, 50];
 const HOLDS: Record<Level, number> = { beginner: 30, intermediate: 30, advanced: 40 };
 
 interface Strength {
@@ -59,7 +62,7 @@ function stepsFor(brief: Brief, moves: MoveFacts[], plan: Strength, { sets, reps
   if (required.some((pattern, index) => steps.at(index)?.move.pattern !== pattern)) return [];
 
   for (const step of steps.slice(required.length).reverse()) {
-    step.optional = secOf(steps.filter((other) => other.optional)) < (OPTIONAL_SHARE.min + 0.04) * roundSec;
+    step.optional = secOf(steps.filter((other) => other.optional)) < LEAST_OPTIONAL_SHARE * roundSec;
   }
   return steps;
 }
@@ -87,7 +90,7 @@ function mainPart(brief: Brief, moves: MoveFacts[], plan: Strength, dose: Dose):
 
 /** Fewer sets of more moves when the usual number will not fit, as six required moves do not in twenty minutes. */
 function setsFor({ level, durationSec, strain }: Brief): number {
-  const usual = 1 + [15, 25, 50].filter((minutes) => durationSec >= 60 * minutes).length;
+  const usual = 1 + ANOTHER_SET_FROM_MINUTES.filter((minutes) => durationSec >= 60 * minutes).length;
   return Math.max(1, Math.min(usual, MOST[level].setsInBlock) - Math.floor(strain / 0.4));
 }
 
@@ -96,7 +99,7 @@ export function strength(plan: Strength): Draft {
     move.category === 'strength' && regionsOf([move]).every((region) => plan.regions.includes(region));
   return (brief) => {
     const reps = oneOf([BASELINE_REPS.min, BASELINE_REPS.max], brief.random);
-    const dose = { sets: setsFor(brief, plan), reps, rest: oneOf(RESTS, brief.random) };
+    const dose = { sets: setsFor(brief), reps, rest: oneOf(RESTS, brief.random) };
     const main = mainPart(brief, movesFor(brief, 'main', trains), plan, dose);
     if (!main) return undefined;
     const isInMain = (move: MoveFacts): boolean =>

@@ -42,11 +42,12 @@ export function LibraryScreen(): ReactNode {
   const grid = useRef<LegendListRef>(null);
   useScrollToTop(grid);
 
-  function filter(next: Filters): void {
-    setFilters(next);
+  // The chips are at the top of the list already, but the search box stays in view wherever she has scrolled.
+  function search(query: string): void {
+    setFilters({ ...filters, query });
     void grid.current?.scrollToOffset({ offset: 0, animated: false });
   }
-  const clear = isFiltering(filters) ? () => filter(NO_FILTERS) : undefined;
+  const clear = isFiltering(filters) ? () => setFilters(NO_FILTERS) : undefined;
 
   const empty = clear ? (
     <EmptyState
@@ -70,7 +71,7 @@ export function LibraryScreen(): ReactNode {
       action={<IconButton icon={Heart} label="Favourites" onPress={() => router.push('/favourites')} />}
       scroll={false}
     >
-      <SearchField query={filters.query} onChange={(query) => filter({ ...filters, query })} />
+      <SearchField query={filters.query} onChange={search} />
       <WorkoutGrid
         ref={grid}
         videos={videos}
@@ -79,7 +80,7 @@ export function LibraryScreen(): ReactNode {
           <Stack gap={12}>
             <FilterChips
               filters={filters}
-              onChange={filter}
+              onChange={setFilters}
               onClear={videos.length > 0 ? clear : undefined}
             />
             <DownloadNote />
