@@ -1,8 +1,8 @@
-import { FINAL_CLOSE_CODES } from '@coach/core/live/socket';
-import { describe, test, type TestContext } from 'vitest';
+import { ACCOUNT_SOCKET_PATH, FINAL_CLOSE_CODES } from '@coach/core/live/socket';
+import { describe, test, vi, type TestContext } from 'vitest';
 import { call } from '../../test/client';
 import { enterRoom, pairUp, rejoin } from '../../test/live';
-import type { PhoneSocket } from '../../test/phone-socket';
+import { openSocket, type PhoneSocket } from '../../test/phone-socket';
 import { startServerProcess } from '../../test/server-process';
 import { PATIENTLY, serverForFile } from '../../test/suite';
 import { proxyTo } from '../../test/tcp-proxy';
@@ -114,10 +114,14 @@ describe.concurrent('the workout outlives', () => {
   test('a socket that goes silent, while a quiet one that is alive stays', async (context) => {
     const wifi = await proxyTo(url);
     context.onTestFinished(() => wifi.close());
-    const { host } = await pairUp(server, url, wifi.url);
+    const { hana, host } = await pairUp(server, url, wifi.url);
+    const inbox = await openSocket(url, ACCOUNT_SOCKET_PATH, hana.token);
+    const wakesRadio = vi.fn();
+    inbox.raw.on('ping', wakesRadio);
     wifi.silence();
     await host.next('leave');
     host.send({ type: 'rep', count: 1, id: 1 });
     context.expect(await host.next('ack')).toEqual({ type: 'ack', id: 1 });
+    context.expect(wakesRadio).not.toHaveBeenCalled();
   });
 });

@@ -1,5 +1,6 @@
 import { pingSchema } from '@coach/core/live/messages';
 import { FINAL_CLOSE_CODES } from '@coach/core/live/socket';
+import { LIVE_TIMING } from '@coach/core/live/timing';
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyBaseLogger } from 'fastify';
 import { validTokenIds, type Caller } from '../accounts/tokens';
@@ -9,6 +10,7 @@ import { Line, RESTARTING } from './line';
 import { inTurn, type Review } from './reviews';
 
 const SOCKETS_AN_ACCOUNT = 10;
+const TERMS = { schema: pingSchema, beatMs: LIVE_TIMING.accountPingMs };
 
 interface Invitee {
   caller: Caller;
@@ -47,7 +49,7 @@ export function openInvitees(rows: Rows, log: FastifyBaseLogger): Invitees {
 
   function enter(socket: WebSocket, caller: Caller): void {
     const { accountId } = caller;
-    const line: Line = new Line(socket, pingSchema, rows.clock, {
+    const line: Line = new Line(socket, TERMS, rows.clock, {
       onClose() {
         const others = socketsOf(accountId).filter((invitee) => invitee.line !== line);
         if (others.length > 0) byAccount.set(accountId, others);

@@ -8,14 +8,21 @@ import type { Clock } from '../clock';
 const AGAINST_THE_RULES = 1008;
 export const RESTARTING = 1012;
 
-const CHECK_MS = 1000;
+const SILENT_BEATS = LIVE_TIMING.silenceMs / LIVE_TIMING.pingMs;
 const MOST_UNREAD_BYTES = 64 * 1024;
 const GOODBYE_MS = 2000;
 
 export type Spoken = Exclude<PhoneMessage, { type: 'ping' }>;
 
+interface Terms {
+  schema: z.ZodType<PhoneMessage>;
+  /** How often the phone is expected to speak. */
+  beatMs: number;
+}
+
 interface Owner {
   onMessage?(message: Spoken): void;
+  onBeat?(): void;
   /** Called once, however the socket ends. */
   onClose(): void;
 }
@@ -23,18 +30,19 @@ interface Owner {
 /** A phone's socket, held to the limits of the protocol. It answers clock probes and notices silence. */
 export class Line {
   private open = true;
-  // Counted in checks and not read from a clock, so that a stall of our own is not taken for her silence.
-  private quietMs = 0;
+  // Counted in beats and not read from a clock, so that a stall of our own is not taken for her silence.
+  private quietBeats = 0;
   private allowance: number = SOCKET_LIMITS.burst;
   private lastHeardAt = performance.now();
-  private readonly checks = setInterval(() => this.checkForLife(), CHECK_MS);
+  private readonly beats: NodeJS.Timeout;
 
   constructor(
     private readonly socket: WebSocket,
-    private readonly schema: z.ZodType<PhoneMessage>,
+    private readonly terms: Terms,
     private readonly clock: Clock,
     private readonly owner: Owner,
   ) {
+    this.beats = setInterval(() => this.beat(), terms.beatMs);
     socket.on('message', (data: Buffer) => this.receive(data));
     socket.on('ping', () => this.noteHeard());
     socket.on('pong', () => this.noteHeard());
@@ -57,7 +65,7 @@ export class Line {
   private end(): void {
     if (!this.open) return;
     this.open = false;
-    clearInterval(this.checks);
+    clearInterval(this.beats);
     this.owner.onClose();
   }
 
@@ -72,7 +80,7 @@ export class Line {
 
   private parse(data: Buffer): PhoneMessage | undefined {
     try {
-      return this.schema.parse(JSON.parse(data.toString()));
+      return this.terms.schema.parse(JSON.parse(data.toString()));
     } catch {
       return undefined;
     }
@@ -83,14 +91,15 @@ export class Line {
     const earned = ((now - this.lastHeardAt) / 1000) * SOCKET_LIMITS.messagesPerSecond;
     this.allowance = Math.min(this.allowance + earned, SOCKET_LIMITS.burst) - 1;
     this.lastHeardAt = now;
-    this.quietMs = 0;
+    this.quietBeats = 0;
     if (this.allowance < 0) this.close(AGAINST_THE_RULES, 'Too many messages');
   }
 
-  private checkForLife(): void {
-    this.quietMs += CHECK_MS;
-    if (this.quietMs > LIVE_TIMING.silenceMs) this.socket.terminate();
+  private beat(): void {
+    this.quietBeats += 1;
+    if (this.quietBeats > SILENT_BEATS) return this.socket.terminate();
     // A browser answers these even when it has stopped a hidden tab's timers.
-    else if (this.quietMs > LIVE_TIMING.pingMs + CHECK_MS) this.socket.ping();
+    if (this.quietBeats > 1) this.socket.ping();
+    this.owner.onBeat?.();
   }
 }

@@ -1,4 +1,5 @@
 import { phoneMessageSchema, type Playback, type RoomMessage } from '@coach/core/live/messages';
+import { playbackAfter, positionAt, type Steering } from '@coach/core/live/playback';
 import { FINAL_CLOSE_CODES, type FinalClose } from '@coach/core/live/socket';
 import { LIVE_TIMING } from '@coach/core/live/timing';
 import type { WebSocket } from '@fastify/websocket';
@@ -7,11 +8,21 @@ import type { Clock } from '../clock';
 import type { RoomEvent, Speaker } from './events';
 import { Line, type Spoken } from './line';
 import { PartnerView } from './partner-view';
-import { foretells, playbackAfter } from './playback';
 import { liveSessionOf, otherRole, type SeatRow, type SessionRow } from './session-rows';
 
+const TERMS = { schema: phoneMessageSchema, beatMs: LIVE_TIMING.pingMs };
 /** More than the rate limit lets one socket send in a session's life. */
 const SEQ_PER_CONNECTION = 1_000_000;
+/** The exact count is stored when she leaves, and a phone that outlives this process tells it again. */
+const TAPS_PER_WRITE = 10;
+/** Enough for a first position: the next heartbeat is at most a second away. */
+const NEAR_ENOUGH_SEC = 0.5;
+
+/** Most heartbeats only confirm what is stored, and so cost no write. */
+function foretells(stored: Playback | null, next: Playback): boolean {
+  if (stored?.playing !== next.playing) return false;
+  return Math.abs(positionAt(stored, next.sentAt) - next.positionSec) < NEAR_ENOUGH_SEC;
+}
 
 export interface Surroundings {
   clock: Clock;
@@ -26,7 +37,6 @@ export class Member {
   readonly line: Line;
   private readonly view = new PartnerView();
   private readonly lastIds: Partial<Record<Spoken['type'], number>> = {};
-  private readonly beats = setInterval(() => this.beat(), LIVE_TIMING.pingMs);
   private seq: number;
   private storedPlayback: Playback | null = null;
   private shownSeating = '';
@@ -35,12 +45,12 @@ export class Member {
   constructor(
     socket: WebSocket,
     readonly caller: Caller,
-    private readonly seat: SeatRow,
+    readonly seat: SeatRow,
     private readonly room: Surroundings,
   ) {
     this.speaker = { sessionId: seat.sessionId, role: seat.role, connection: seat.connection };
     this.seq = seat.connection * SEQ_PER_CONNECTION;
-    this.line = new Line(socket, phoneMessageSchema, room.clock, this);
+    this.line = new Line(socket, TERMS, room.clock, this);
   }
 
   arrive(session: SessionRow): void {
@@ -97,8 +107,12 @@ export class Member {
     this.line.send({ type: 'ack', id });
   }
 
+  onBeat(): void {
+    this.present('presence');
+    this.tell(this.view.wait(TERMS.beatMs));
+  }
+
   onClose(): void {
-    clearInterval(this.beats);
     this.room.forget(this);
     if (this.replaced) return;
     this.seat.status = 'disconnected';
@@ -112,23 +126,19 @@ export class Member {
     if (message.type === 'react') return;
     if (message.type === 'rep') this.seat.count = message.count;
     else this.seat.status = message.status;
-    this.room.save(this.seat);
+    if (message.type === 'status' || message.count % TAPS_PER_WRITE === 0) this.room.save(this.seat);
   }
 
-  private steer(message: Extract<Spoken, { type: 'cmd' | 'sync' }>): void {
+  private steer(message: Steering): void {
     const seq = ++this.seq;
-    this.say({ ...message, seq });
-    const playback = { ...playbackAfter(this.seat.playback, message), seq };
+    // Node 20 takes a slow path for a field that follows a spread, and this runs for every heartbeat.
+    this.say({ seq, ...message });
+    const playback = { seq, ...playbackAfter(this.seat.playback, message) };
     this.seat.playback = playback;
     this.seat.hasPlayed ||= playback.playing;
     if (message.type === 'sync' && foretells(this.storedPlayback, playback)) return;
     this.storedPlayback = playback;
     this.room.save(this.seat);
-  }
-
-  private beat(): void {
-    this.present('presence');
-    this.tell(this.view.wait(LIVE_TIMING.pingMs));
   }
 
   private present(kind: 'presence' | 'arrival'): void {

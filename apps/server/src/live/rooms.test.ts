@@ -153,6 +153,14 @@ test('a snapshot holds the whole session', async () => {
   });
 });
 
+test('the position does not run on after the host has left', async () => {
+  const { id, gita, host, guest } = await pairUp(server, url);
+  host.send({ type: 'cmd', action: 'play', positionSec: 50, sentAt: sentAt - 600_000 });
+  host.raw.close();
+  await guest.next('leave');
+  expect((await (await enterRoom(url, gita, id)).next('state')).session.positionSec).toBe(50);
+});
+
 test("a probe is answered with the server's time", async () => {
   const { guest } = await pairUp(server, url);
   guest.send({ type: 'ping', clientTime: 12.5 });

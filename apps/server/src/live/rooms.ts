@@ -82,7 +82,10 @@ export function openRooms(rows: Rows, publish: (event: RoomEvent) => void, log: 
   }
 
   return {
-    prepareEntry: (caller, sessionId) => takeSeat(rows, caller, sessionId, writer.unsavedIn(sessionId)),
+    prepareEntry(caller, sessionId) {
+      const held = [...membersOf(sessionId).map(({ seat }) => seat), ...writer.unsavedIn(sessionId)];
+      return takeSeat(rows, caller, sessionId, held);
+    },
     enter,
     deliver(event) {
       for (const member of membersOf(event.from.sessionId)) member.hear(event);

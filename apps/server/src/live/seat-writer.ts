@@ -12,7 +12,7 @@ const SEATS_A_STATEMENT = 100;
 /** Stores seats behind the relay's back, so that no message waits for the database. */
 interface SeatWriter {
   save: (seat: SeatRow) => void;
-  /** The seats of a session that are ahead of their rows. */
+  /** The seats of a session that wait to be written. */
   unsavedIn(sessionId: string): SeatRow[];
   close(): Promise<void>;
 }
@@ -52,7 +52,11 @@ export function openSeatWriter(db: Database, log: FastifyBaseLogger): SeatWriter
   const timer = setInterval(() => void flush(), WRITE_EVERY_MS);
 
   return {
-    save: (seat) => void unsaved.set(keyOf(seat.sessionId, seat.role), { seat }),
+    save(seat) {
+      unsaved.set(keyOf(seat.sessionId, seat.role), { seat });
+      // She may be back in a moment, on another process.
+      if (seat.status === 'disconnected') void flush();
+    },
     unsavedIn: (sessionId) => ROLES.flatMap((role) => unsaved.get(keyOf(sessionId, role))?.seat ?? []),
     close() {
       clearInterval(timer);

@@ -75,12 +75,12 @@ export async function admit(parts: Parts, caller: Caller, sessionId: string): Pr
   };
 }
 
-/** Numbers a member's new socket. */
+/** Numbers a member's new socket. The seats that this process holds may be ahead of their rows. */
 export async function takeSeat(
   rows: Rows,
   caller: Caller,
   sessionId: string,
-  unsaved: SeatRow[],
+  held: SeatRow[],
 ): Promise<Entry> {
   const tokenIds = await validTokenIds(rows, [{ caller }]);
   if (tokenIds.size === 0) throw new ApiError('signed_out');
@@ -92,7 +92,7 @@ export async function takeSeat(
   const { session, seat } = await findSeat(rows, caller, sessionId);
 
   const latest = (stored: SeatRow): SeatRow =>
-    unsaved.find(({ role, connection }) => role === stored.role && connection >= stored.connection) ?? stored;
+    held.find(({ role, connection }) => role === stored.role && connection >= stored.connection) ?? stored;
   return {
     caller,
     session: { ...session, host: latest(session.host), guest: session.guest && latest(session.guest) },

@@ -1,11 +1,10 @@
+import { positionAt } from '@coach/core/live/playback';
 import type { LiveSession, Role } from '@coach/core/live/session';
-import { clamp } from '@coach/core/numbers';
 import { and, eq, getTableColumns, gt, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { dateAt, type Clock } from '../clock';
 import type { Tables } from '../db/database';
 import { liveSessions, seats } from '../db/schema';
-import { positionAt } from './playback';
 
 export type SeatRow = typeof seats.$inferSelect;
 export type Person = Pick<SeatRow, 'accountId' | 'displayName'>;
@@ -51,8 +50,13 @@ export function stateOf(session: SessionRow, now: number): LiveSession['state'] 
   return !session.guest && inviteHasExpired(session, now) ? 'expired' : 'waiting';
 }
 
+/** Where the host is, or where she was when she left. */
+function positionOf({ host: { playback, status }, durationSec }: SessionRow, now: number): number {
+  if (!playback) return 0;
+  return Math.min(positionAt(playback, status === 'disconnected' ? playback.sentAt : now), durationSec);
+}
+
 export function liveSessionOf(session: SessionRow, now: number): LiveSession {
-  const { playback } = session.host;
   return {
     id: session.id,
     code: session.code,
@@ -60,7 +64,7 @@ export function liveSessionOf(session: SessionRow, now: number): LiveSession {
     guestId: session.guest?.accountId,
     videoId: session.videoId,
     state: stateOf(session, now),
-    positionSec: playback ? clamp(positionAt(playback, now), 0, session.durationSec) : 0,
+    positionSec: positionOf(session, now),
     expiresAt: session.inviteExpiresAt.toISOString(),
   };
 }

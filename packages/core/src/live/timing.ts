@@ -7,7 +7,9 @@ export const LIVE_TIMING = {
   heartbeatMs: 1_000,
   /** Between clock probes, which also show that a socket is alive. */
   pingMs: 2_000,
-  /** Either end drops a socket on which it has heard nothing for this long. */
+  /** Between pings on an account's socket, where nothing is urgent and every ping wakes a phone's radio. */
+  accountPingMs: 30_000,
+  /** Either end drops a room's socket on which it has heard nothing for this long. */
   silenceMs: 6_000,
   /** The wait for an `ack` before a message is sent again. */
   ackMs: 1_000,
