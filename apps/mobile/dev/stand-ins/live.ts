@@ -16,6 +16,7 @@ function refuse(code: ApiErrorCode): never {
 export function localLive(): Pick<Services, 'liveSessions' | 'liveChannel'> {
   const admissions = new Map<string, Admission>();
   const admissionTo = (id: string): Admission => admissions.get(id) ?? refuse('session_over');
+  const channel = localLiveChannel((id) => admissionTo(id).session);
   const done = (): Promise<void> => Promise.resolve();
 
   function host(videoId: string, displayName: string): Admission {
@@ -39,14 +40,14 @@ export function localLive(): Pick<Services, 'liveSessions' | 'liveChannel'> {
   }
 
   return {
-    liveChannel: withTestPartner(localLiveChannel((id) => admissionTo(id).session)),
+    liveChannel: withTestPartner(channel),
     liveSessions: {
       host: (_token, { videoId, displayName }) => done().then(() => host(videoId, displayName)),
       rejoin: (_token, id) => done().then(() => admissionTo(id)),
       join: () => done().then(() => refuse('invite_not_valid')),
       end: (_token, id) => done().then(() => void admissions.delete(id)),
       recentPartners: () => Promise.resolve([]),
-      removeGuest: done,
+      removeGuest: (_token, id) => done().then(() => channel.removeGuest(id)),
       removePartner: done,
       invite: done,
       declineInvite: done,

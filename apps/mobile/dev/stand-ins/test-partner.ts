@@ -17,8 +17,15 @@ export function withTestPartner(channel: LiveChannel): LiveChannel {
   return {
     ...channel,
     openRoom(sessionId, ticket, listener) {
-      setTimeout(() => arrive(sessionId), ARRIVES_AFTER_MS);
-      return channel.openRoom(sessionId, ticket, listener);
+      const arrival = setTimeout(() => arrive(sessionId), ARRIVES_AFTER_MS);
+      const connection = channel.openRoom(sessionId, ticket, listener);
+      return {
+        ...connection,
+        close() {
+          clearTimeout(arrival);
+          connection.close();
+        },
+      };
     },
   };
 }

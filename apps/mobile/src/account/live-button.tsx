@@ -12,9 +12,6 @@ interface Props {
 }
 
 export function LiveButton({ label, videoId, host }: Props): ReactNode {
-  function open(): void {
-    if (host && videoId) router.push({ pathname: '/live/host/[videoId]', params: { videoId } });
-    else router.push(videoId ? videoRoute('/live', videoId) : '/live');
-  }
-  return <OnlineButton variant="secondary" icon={Users} label={label} onPress={open} />;
+  const href = videoId ? videoRoute(host ? '/live/host' : '/live', videoId) : '/live';
+  return <OnlineButton variant="secondary" icon={Users} label={label} onPress={() => router.push(href)} />;
 }

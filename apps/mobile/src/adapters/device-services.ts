@@ -2,6 +2,7 @@ import type { BackendServices, Services } from '@/services/services';
 import { deviceConnectivity } from './connectivity';
 import { crashReporter } from './crash-reporter';
 import { dataServices } from './data-services';
+import { haptics } from './haptics';
 import { deviceInviteSharing } from './invite-sharing';
 import { mediaServices } from './media-services';
 import { followTimeZone } from './time-zone';
@@ -17,5 +18,6 @@ export function deviceServices(serverUrl: string): Omit<Services, keyof BackendS
     connectivity: deviceConnectivity(),
     vault: deviceVault(),
     inviteSharing: deviceInviteSharing(serverUrl),
+    haptics,
   };
 }

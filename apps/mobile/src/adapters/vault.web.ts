@@ -6,7 +6,7 @@ const KEY = 'account';
 export function deviceVault(): Vault {
   return {
     read: () => localStorage.getItem(KEY),
-    write: (secret) => Promise.resolve(localStorage.setItem(KEY, secret)),
+    write: (secret) => new Promise((resolve) => resolve(localStorage.setItem(KEY, secret))),
     clear: () => Promise.resolve(localStorage.removeItem(KEY)),
   };
 }

@@ -35,6 +35,11 @@ export interface LiveChannel {
   openInbox(token: string, listener: Listener<AccountMessage>): Connection;
 }
 
+export interface Haptics {
+  /** Confirms a press that she makes without looking. */
+  tick(): void;
+}
+
 export interface InviteSharing {
   linkTo(code: string): string;
   /** Opens the share sheet. False where there is none. */

@@ -3,7 +3,7 @@ import type { AuthService, Vault } from './account';
 import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crash-reporter';
 import type { DataServices } from './data';
-import type { InviteSharing, LiveChannel, LiveSessions } from './live';
+import type { Haptics, InviteSharing, LiveChannel, LiveSessions } from './live';
 import type { MediaServices } from './media';
 import type { PlanGenerator } from './plan-generator';
 
@@ -20,6 +20,7 @@ export interface Services extends BackendServices, DataServices, MediaServices {
   crashReporter: CrashReporter;
   vault: Vault;
   inviteSharing: InviteSharing;
+  haptics: Haptics;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

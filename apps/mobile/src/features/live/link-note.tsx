@@ -10,10 +10,11 @@ interface Props {
   firstTry?: boolean;
 }
 
-/** Nothing while she is connected. */
+/** Nothing while she is connected, or once there is nothing to connect to. */
 export function LinkNote({ client, firstTry }: Props): ReactNode {
   const link = useStore(client.state, (state) => state.link);
-  if (link === 'open') return null;
+  const over = useStore(client.state, (state) => state.over);
+  if (link === 'open' || over) return null;
   if (link === 'connecting') return !firstTry && <Note icon={RefreshCw}>Reconnecting</Note>;
   return <ErrorNote message="Connection lost" action={{ label: 'Retry', onPress: () => client.wake() }} />;
 }

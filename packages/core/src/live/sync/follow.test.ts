@@ -64,6 +64,13 @@ test('a pause stops her on the frame of the host', () => {
   expect([guest.seeks, guest.playedMs]).toEqual([1, 0]);
 });
 
+test('when the host finishes, a guest who is a frame behind finishes too', () => {
+  const { host, guest, run } = pair({ guestSec: 3599.98 });
+  Object.assign(host, { playing: false, positionSec: 3600 });
+  run(1000);
+  expect(guest.positionSec).toBe(3600);
+});
+
 test('a host who skips again and again is followed at once each time', () => {
   const { host, run } = pair();
   for (const skip of [45, 45, -80, 45, 45]) {

@@ -87,11 +87,11 @@ const playing = (follower: Follower): Step => ({ follower, orders: { playing: tr
 const sendTo = (meetingSec: number, follower: Follower): Step =>
   paused({ ...follower, meetingSec, drifts: [], rate: 1 }, meetingSec);
 
-/** One seek to the host's frame, even if the player lands beside it. */
-function rest(follower: Follower, { host, guest }: Sighting): Step {
-  const there =
-    follower.meetingSec !== undefined || Math.abs(host.positionSec - guest.positionSec) <= DRIFT_SEC.noticed;
-  return there ? paused(follower) : sendTo(host.positionSec, follower);
+/** One seek to the host's frame, even if the player lands beside it. A frame short of the end is not the end. */
+function rest(follower: Follower, { host, guest, durationSec }: Sighting): Step {
+  const isNear = Math.abs(host.positionSec - guest.positionSec) <= DRIFT_SEC.noticed;
+  const isThere = follower.meetingSec !== undefined || (isNear && host.positionSec < durationSec);
+  return isThere ? paused(follower) : sendTo(host.positionSec, follower);
 }
 
 /** After a second miss she plays on for ever longer between seeks, so that slow seeks never become a loop. */

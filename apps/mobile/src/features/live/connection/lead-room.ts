@@ -12,13 +12,12 @@ export function leadRoom(client: RoomClient, controller: PlaybackController): ()
   function beat(): void {
     const { playing, buffering, failed, ended, positionSec } = controller.state.getState();
     client.heartbeat(playing && !buffering && !failed, ended ? positionSec : controller.position());
+    client.setStatus(playing && !failed ? 'active' : 'paused');
   }
 
   const unsubscribe = controller.state.subscribe((now, before) => {
-    if (now.playing !== before.playing) {
-      client.command(now.playing ? 'play' : 'pause', now.positionSec);
-      client.setStatus(now.playing ? 'active' : 'paused');
-    } else if (now.buffering !== before.buffering) beat();
+    if (now.playing !== before.playing) client.command(now.playing ? 'play' : 'pause', now.positionSec);
+    else if (now.buffering !== before.buffering) beat();
     else return;
 
     clearTimeout(confirmation);

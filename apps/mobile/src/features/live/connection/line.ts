@@ -20,7 +20,7 @@ interface Options<Message> {
   pingMs: number;
   onMessage: (message: Message) => void;
   /** `failures` counts the attempts since she last heard anything. */
-  onDrop?: (failures: number) => void;
+  onDrop: (failures: number) => void;
   onEnd: (reason: FinalClose) => void;
 }
 
@@ -99,7 +99,7 @@ export function openLine<Message>({ admit, pingMs, onMessage, onDrop, onEnd }: O
     const wait = Math.min(BACK_OFF_MS.first * 2 ** failures, Math.max(BACK_OFF_MS.most, pingMs));
     retry = setTimeout(() => void connect(), wait * (0.5 + Math.random() / 2));
     failures += 1;
-    onDrop?.(failures);
+    onDrop(failures);
   }
 
   const pinger = setInterval(ping, pingMs);

@@ -2,7 +2,7 @@ import { MAX_COUNT, type Reaction, type RoomMessage, type Snapshot } from '@coac
 import type { Admission } from '@coach/core/live/session';
 import type { FinalClose } from '@coach/core/live/socket';
 import { acknowledged, overdue, posted, type Letter, type Outbox } from '@coach/core/live/sync/outbox';
-import { hear, type Room } from '@coach/core/live/sync/room';
+import { hear, withSnapshot, type Room } from '@coach/core/live/sync/room';
 import { LIVE_TIMING, SEND_RETRIES } from '@coach/core/live/timing';
 import { createStore } from 'zustand';
 import type { LiveChannel } from '@/services/live';
@@ -11,7 +11,7 @@ import { ServerClock } from './server-clock';
 
 const RETRY_CHECK_MS = 250;
 
-export interface RoomState {
+interface RoomState {
   /** Who she is here and what is played. Both stay the same for the whole session. */
   seat?: Pick<Admission, 'role' | 'video'>;
   room?: Room;
@@ -21,8 +21,8 @@ export interface RoomState {
   over?: FinalClose;
   /** Her own taps. */
   count: number;
-  /** The partner's latest. Each is a new object, so the same one twice shows twice. */
-  reaction?: { emoji: Reaction };
+  /** The latest from either of them. Each is a new object, so the same one twice shows twice. */
+  reaction?: { emoji: Reaction; isOwn?: boolean };
 }
 
 /** One phone's end of a live session. */
@@ -87,6 +87,7 @@ export class RoomClient {
 
   react(emoji: Reaction): void {
     this.post({ type: 'react', emoji });
+    this.state.setState({ reaction: { emoji, isOwn: true } });
   }
 
   setStatus(status: 'active' | 'paused'): void {
@@ -119,16 +120,16 @@ export class RoomClient {
   }
 
   private receive(message: RoomMessage): void {
+    const { room } = this.state.getState();
     if (message.type === 'pong') this.clock.hear(message);
     else if (message.type === 'ack') this.outbox = acknowledged(this.outbox, message.id);
     else if (message.type === 'react') this.state.setState({ reaction: message });
     else if (message.type === 'state' && !this.isOpen()) this.arrive(message);
-    else this.update(message);
+    else if (room) this.show(hear(room, message));
   }
 
-  private update(message: RoomMessage, before = this.state.getState().room): void {
-    const room = before && hear(before, message);
-    this.state.setState(({ started }) => ({ room, started: started || room?.session.state === 'active' }));
+  private show(room: Room): void {
+    this.state.setState(({ started }) => ({ room, started: started || room.session.state === 'active' }));
   }
 
   private arrive(snapshot: Snapshot): void {
@@ -136,7 +137,7 @@ export class RoomClient {
     const count = Math.max(before.count, snapshot.count);
     this.outbox = [];
     this.clock.guess(snapshot.serverTime);
-    this.update(snapshot, before.room ?? snapshot);
+    this.show(withSnapshot(before.room, snapshot));
     this.state.setState({ link: 'open', count });
     this.wake();
     if (count > snapshot.count) this.post({ type: 'rep', count });

@@ -1,41 +1,64 @@
 import { router, useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import Users from 'lucide-react-native/icons/users-round';
+import type { ReactNode } from 'react';
 import { useAccount } from '@/account/use-account';
-import { useServices } from '@/services/services';
 import { Button } from '@/ui/button';
 import { Columns } from '@/ui/columns';
+import type { Glyph } from '@/ui/icon';
 import { Medallion } from '@/ui/medallion';
 import { Row } from '@/ui/row';
 import { Surface } from '@/ui/surface';
 import { TopBanner } from '@/ui/top-banner';
 import { useInvites } from './use-invites';
+import { useOpenLobby } from './use-open-lobby';
 
-/** An invite from a recent partner. It shows over the tabs only, so it never interrupts a workout. */
+/** An invite from a recent partner, or the way back to her own lobby. It never shows over a workout. */
 export function InviteBanner(): ReactNode {
-  const { liveSessions } = useServices();
-  const { withToken } = useAccount();
-  const [declined, setDeclined] = useState<object>();
-  const focused = useIsFocused();
-  const invite = useInvites().find((open) => open !== declined);
-  if (!invite || !focused) return null;
+  const { forgetLobby } = useAccount();
+  const { invites, decline } = useInvites();
+  const lobby = useOpenLobby();
+  const [invite] = invites;
+  if (!useIsFocused()) return null;
 
-  const decline = (): void => {
-    setDeclined(invite);
-    // If the server does not hear of it, the invite runs out by itself.
-    withToken((token) => liveSessions.declineInvite(token, invite.sessionId)).catch(() => undefined);
-  };
+  if (invite) {
+    return (
+      <Banner
+        from={invite.hostName}
+        title={`${invite.hostName} invited you to train`}
+        detail={invite.videoTitle}
+        href={`/join/${invite.code}`}
+        onDecline={() => decline(invite)}
+      />
+    );
+  }
+  if (!lobby) return null;
+  return (
+    <Banner
+      from={Users}
+      title="Your live session is still open"
+      detail={lobby.video.title}
+      href={`/live/session/${lobby.session.id}`}
+      onDecline={() => forgetLobby(lobby.session.id)}
+    />
+  );
+}
 
+interface Props {
+  from: string | Glyph;
+  title: string;
+  detail: string;
+  href: string;
+  onDecline: () => void;
+}
+
+function Banner({ from, title, detail, href, onDecline }: Props): ReactNode {
   return (
     <TopBanner>
       <Surface role="alert" tone="deep" radius="panel" gap={8}>
-        <Row
-          leading={<Medallion of={invite.hostName} tone="yoga" />}
-          title={`${invite.hostName} invited you to train`}
-          detail={invite.videoTitle}
-        />
+        <Row leading={<Medallion of={from} tone="yoga" />} title={title} detail={detail} />
         <Columns min={110}>
-          <Button variant="quiet" label="Not now" onPress={decline} />
-          <Button label="Join" onPress={() => router.push(`/join/${invite.code}`)} />
+          <Button variant="quiet" label="Not now" onPress={onDecline} />
+          <Button label="Join" onPress={() => router.push(href)} />
         </Columns>
       </Surface>
     </TopBanner>

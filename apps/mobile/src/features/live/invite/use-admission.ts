@@ -7,14 +7,14 @@ type AskForSeat = (token: string) => Promise<Admission>;
 
 /** Asks the server for a seat, and takes her to the session once she has one. */
 export function useAdmission(): Omit<Attempt, 'run'> & { enter: (ask: AskForSeat) => void } {
-  const { withToken } = useAccount();
+  const { withToken, rememberLobby } = useAccount();
   const navigation = useNavigation();
   const { run, ...attempt } = useAttempt();
 
   async function enter(ask: AskForSeat): Promise<void> {
     const { session } = await withToken(ask);
-    if (navigation.isFocused())
-      router.replace({ pathname: '/live/session/[id]', params: { id: session.id } });
+    rememberLobby(session.id);
+    if (navigation.isFocused()) router.replace(`/live/session/${session.id}`);
   }
 
   return { ...attempt, enter: (ask) => run(() => enter(ask)) };

@@ -1,16 +1,14 @@
 import type { AccountMessage } from '@coach/core/live/messages';
 import type { Invite } from '@coach/core/live/partners';
+import { LIVE_TIMING } from '@coach/core/live/timing';
 import { useEffect, useState } from 'react';
 import { useAccount } from '@/account/use-account';
 import { useServices } from '@/services/services';
 import { openLine } from '../connection/line';
 import { onReturn } from '../connection/on-return';
 
-/** Nothing here is urgent, and every ping wakes the radio. */
-const PING_MS = 30_000;
-
 /** The invites that are open to her, for as long as she is signed in and the app is open. */
-export function useInvites(): Invite[] {
+export function useInvites(): { invites: Invite[]; decline: (invite: Invite) => void } {
   const { liveChannel, liveSessions, connectivity } = useServices();
   const { account, withToken, signOut } = useAccount();
   const [invites, setInvites] = useState<Invite[]>([]);
@@ -23,10 +21,12 @@ export function useInvites(): Invite[] {
         await withToken((token) => liveSessions.recentPartners(token));
         return (listener) => liveChannel.openInbox(account.token, listener);
       },
-      pingMs: PING_MS,
+      pingMs: LIVE_TIMING.accountPingMs,
       onMessage: (message) => {
         if (message.type === 'invites') setInvites(message.invites);
       },
+      // With no word from the server, any of them may have been withdrawn.
+      onDrop: () => setInvites([]),
       onEnd: (reason) => {
         if (reason === 'signed_out') void signOut();
       },
@@ -39,5 +39,11 @@ export function useInvites(): Invite[] {
     };
   }, [account, connectivity, liveChannel, liveSessions, signOut, withToken]);
 
-  return invites;
+  function decline(invite: Invite): void {
+    setInvites(invites.filter((other) => other !== invite));
+    // If the server does not hear of it, the invite runs out by itself.
+    withToken((token) => liveSessions.declineInvite(token, invite.sessionId)).catch(() => undefined);
+  }
+
+  return { invites, decline };
 }

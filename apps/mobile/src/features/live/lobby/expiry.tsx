@@ -13,12 +13,13 @@ export function Expiry({ expiresAt, clock }: { expiresAt: string; clock: ServerC
     const ticker = setInterval(() => setNow(clock.now()), 1000);
     return () => clearInterval(ticker);
   }, [clock]);
+  const leftSec = Math.floor((Date.parse(expiresAt) - now) / 1000);
 
   return (
     <Inline gap={4}>
       <Icon glyph={Hourglass} size={16} color="accent" />
       <Text variant="label" color="accent" style={{ fontVariant: ['tabular-nums'] }}>
-        Expires in {formatCountdown(Math.floor((Date.parse(expiresAt) - now) / 1000))}
+        {leftSec > 0 ? `Expires in ${formatCountdown(leftSec)}` : 'Expired'}
       </Text>
     </Inline>
   );

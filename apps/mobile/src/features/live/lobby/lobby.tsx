@@ -3,38 +3,38 @@ import Play from 'lucide-react-native/icons/play';
 import UserMinus from 'lucide-react-native/icons/user-round-minus';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useAccount } from '@/account/use-account';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { useHardwareBack } from '@/ui/hardware-back';
 import { IconButton } from '@/ui/icon-button';
+import { Note } from '@/ui/note';
 import { Screen } from '@/ui/screen';
 import type { RoomClient } from '../connection/room-client';
+import { useEndSession } from '../connection/use-end-session';
+import { FilmNote } from '../film-note';
 import { LinkNote } from '../link-note';
+import { RemoveGuestSheet } from '../remove-guest-sheet';
 import type { Seat } from '../session/seat';
 import { Waiting } from '../waiting';
 import { WorkoutRow } from '../workout-row';
-import { FilmNote } from './film-note';
 import { InviteCard } from './invite-card';
 import { InvitePartners } from './invite-partners';
 import { MovesDownload } from './moves-download';
 import { People } from './people';
-import { RemoveGuestSheet } from './remove-guest-sheet';
 
 interface Props {
   seat: Seat;
-  displayName: string;
   /** Whether this phone could play the workout now. */
   ready: boolean;
 }
 
 /** Where the host shares her invite, and where the guest waits for the start. */
-export function Lobby({
-  seat: { client, sessionId, role, video, end },
-  displayName,
-  ready,
-}: Props): ReactNode {
+export function Lobby({ seat: { client, sessionId, role, video }, ready }: Props): ReactNode {
   const { screenLock } = useServices();
+  const { forgetLobby } = useAccount();
+  const endSession = useEndSession(sessionId);
   const session = useStore(client.state, ({ room }) => room?.session);
   const partner = useStore(client.state, ({ room }) => room?.partner ?? null);
   const [sheet, setSheet] = useState<'cancel' | 'remove'>();
@@ -42,7 +42,8 @@ export function Lobby({
   const closeSheet = (): void => setSheet(undefined);
 
   function leave(): void {
-    if (hosting) end();
+    if (hosting) endSession();
+    forgetLobby(sessionId);
     closeSheet();
     router.dismissTo('/');
   }
@@ -50,6 +51,7 @@ export function Lobby({
   const back = hosting ? () => setSheet('cancel') : leave;
   useHardwareBack(back);
   useEffect(() => screenLock.keepAwake(), [screenLock]);
+  useEffect(() => client.setStatus(ready ? 'active' : 'paused'), [client, ready]);
 
   const removeButton = hosting && partner && (
     <IconButton
@@ -72,9 +74,9 @@ export function Lobby({
       <FilmNote video={video} />
       {!ready && <MovesDownload />}
       {hosting && session && <InviteCard session={session} clock={client.clock} />}
-      <People role={role} displayName={displayName} partner={partner} action={removeButton} />
+      <People role={role} partner={partner} action={removeButton} />
       {hosting && !partner && <InvitePartners sessionId={sessionId} />}
-      {!hosting && ready && <Waiting label={`Waiting for ${partner?.displayName ?? 'the host'} to start`} />}
+      {!hosting && <GuestsWait client={client} ready={ready} />}
       {sheet === 'remove' && partner && (
         <RemoveGuestSheet sessionId={sessionId} guestName={partner.displayName} onClose={closeSheet} />
       )}
@@ -91,6 +93,14 @@ export function Lobby({
       )}
     </Screen>
   );
+}
+
+function GuestsWait({ client, ready }: { client: RoomClient; ready: boolean }): ReactNode {
+  const started = useStore(client.state, (state) => state.started);
+  const host = useStore(client.state, ({ room }) => room?.partner?.displayName);
+  if (started)
+    return <Note icon={Play}>{host} has started. You’ll join her as soon as the moves are here.</Note>;
+  return ready && <Waiting label={`Waiting for ${host} to start`} />;
 }
 
 function StartButton({ client, ready }: { client: RoomClient; ready: boolean }): ReactNode {

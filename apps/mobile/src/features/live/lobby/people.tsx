@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import User from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useRecords } from '@/store/use-records';
 import { Badge } from '@/ui/badge';
 import { Medallion } from '@/ui/medallion';
 import { Row } from '@/ui/row';
@@ -12,7 +13,6 @@ import { RowGroup } from '@/ui/row-group';
 
 interface Props {
   role: Role;
-  displayName: string;
   partner: Partner | null;
   /** Stands beside the partner. */
   action?: ReactNode;
@@ -24,12 +24,13 @@ const PRESENCE: Record<Partner['status'], ReactNode> = {
   disconnected: <Badge label="Away" icon={Clock} tone="fill" />,
 };
 
-export function People({ role, displayName, partner, action }: Props): ReactNode {
+export function People({ role, partner, action }: Props): ReactNode {
+  const displayName = useRecords(({ profile }) => profile?.displayName);
   const [mine, hers] = role === 'host' ? ['Host', 'Guest'] : ['Guest', 'Host'];
   return (
     <RowGroup>
       <Row
-        leading={<Medallion of={displayName} size={44} />}
+        leading={<Medallion of={displayName ?? User} size={44} />}
         title="You"
         detail={mine}
         value={PRESENCE.active}

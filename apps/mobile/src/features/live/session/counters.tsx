@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { usePanelSize } from '@/playback/panel-size';
 import { PanelText } from '@/playback/panel-text';
+import { useServices } from '@/services/services';
 import { Inline } from '@/ui/stack';
 import { Surface } from '@/ui/surface';
 import { useColors } from '@/ui/theme';
@@ -14,11 +15,18 @@ export function Counters({ client }: { client: RoomClient }): ReactNode {
   const count = useStore(client.state, (state) => state.count);
   const partner = useStore(client.state, ({ room }) => room?.partner);
   const { accent } = useColors();
+  const { haptics } = useServices();
+
+  function tap(): void {
+    haptics.tick();
+    client.tap();
+  }
+
   return (
     <Inline gap={8} align="stretch">
       <Touchable
         aria-label={`Tap to count. You: ${count}`}
-        onPress={() => client.tap()}
+        onPress={tap}
         style={[styles.tile, { backgroundColor: accent }]}
       >
         <Count name="You" count={count} caption="Tap to count" color="onAccent" />
@@ -38,17 +46,14 @@ export function Counters({ client }: { client: RoomClient }): ReactNode {
   );
 }
 
-function Count({
-  name,
-  count,
-  caption,
-  color,
-}: {
+interface CountProps {
   name: string;
   count: number;
   caption: string;
   color: ColorName;
-}): ReactNode {
+}
+
+function Count({ name, count, caption, color }: CountProps): ReactNode {
   const { isShort, landscape, typeScale } = usePanelSize();
   const tight = isShort || (landscape && typeScale === 1);
   return (

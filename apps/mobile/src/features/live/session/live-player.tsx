@@ -22,13 +22,12 @@ interface Props {
   playback: Playback;
   controls: SharedControls;
   onEase: (move: Move) => void;
-  onSolo: () => void;
+  onSolo: (positionSec?: number) => void;
   onClose: () => void;
 }
 
 export function LivePlayer({ seat, playback, controls, onEase, onSolo, onClose }: Props): ReactNode {
-  const { client, role } = seat;
-  const [pauseLabel, playLabel] = role === 'host' ? ['Pause', 'Play'] : ['Take a break', 'Catch up'];
+  const { client } = seat;
   useShortcuts({ Space: controls.toggle });
 
   return (
@@ -59,7 +58,7 @@ export function LivePlayer({ seat, playback, controls, onEase, onSolo, onClose }
           size={60}
           filled
           icon={controls.paused ? Play : Pause}
-          label={controls.paused ? playLabel : pauseLabel}
+          label={controls.label}
           onPress={controls.toggle}
           style={styles.pause}
         />

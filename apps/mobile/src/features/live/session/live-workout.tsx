@@ -4,6 +4,7 @@ import { AfterWorkout } from '@/playback/after-workout';
 import { useWorkout } from '@/playback/use-workout';
 import { useRecordStore } from '@/store/use-records';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { useEndSession } from '../connection/use-end-session';
 import { LivePlayer } from './live-player';
 import type { Seat } from './seat';
 import { startingPoint } from './starting-point';
@@ -21,14 +22,14 @@ export function LiveWorkout({ seat, catalogue }: { seat: Seat; catalogue: Catalo
   const [ending, setEnding] = useState(false);
   const hosting = seat.role === 'host';
 
-  const endSession = useEffectEvent(seat.end);
+  const endSession = useEffectEvent(useEndSession(seat.sessionId));
   useEffect(() => {
     if (hosting && stopped) endSession();
   }, [hosting, stopped]);
 
-  function continueSolo(): void {
+  function continueSolo(positionSec = playback.controller.position()): void {
     controls.pause();
-    goSolo(workout.current());
+    goSolo({ ...workout.current(), positionSec });
   }
 
   if (stopped) {

@@ -6,7 +6,7 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { RADIUS, TOUCH_TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { RemoveGuestSheet } from '../lobby/remove-guest-sheet';
+import { RemoveGuestSheet } from '../remove-guest-sheet';
 import type { Seat } from './seat';
 
 const STATUS = {

@@ -5,6 +5,4 @@ import type { RoomClient } from '../connection/room-client';
 export interface Seat extends Pick<Admission, 'role' | 'video'> {
   sessionId: string;
   client: RoomClient;
-  /** Ends the session for both. Only the host may. */
-  end: () => void;
 }

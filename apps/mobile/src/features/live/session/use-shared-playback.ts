@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { usePlaybackState, type Playback } from '@/playback/use-playback';
 import { followHost } from '../connection/follow-host';
 import { leadRoom } from '../connection/lead-room';
@@ -7,39 +8,59 @@ import type { Seat } from './seat';
 export interface SharedControls {
   /** Whether she herself has paused. The host pauses both; the guest takes a break and catches up after it. */
   paused: boolean;
+  /** What `toggle` would do. */
+  label: string;
   pause: () => void;
   toggle: () => void;
-  /** The host's alone. */
+  /** Missing while the position is the host's. */
   seek?: (positionSec: number) => void;
 }
 
-/** Ties her player to the room, as its leader or its follower. */
+/** Ties her player to the room, as its leader or its follower. Once the session is over the player is her own. */
 export function useSharedPlayback(
   { client, role }: Seat,
   playback: Playback,
   stopped: boolean,
 ): SharedControls {
   const { controller, durationSec } = playback;
-  const hosting = role === 'host';
-  const hostPaused = usePlaybackState(playback, ({ playing }) => hosting && !playing);
+  const follows = useStore(client.state, ({ over }) => role === 'guest' && !over);
+  const paused = usePlaybackState(playback, ({ playing }) => !follows && !playing);
   const [onBreak, setOnBreak] = useState(false);
-  const away = !hosting && (onBreak || stopped);
 
   useEffect(() => {
-    if (away) return client.setStatus('paused');
-    return hosting ? leadRoom(client, controller) : followHost(client, controller, durationSec);
-  }, [away, hosting, client, controller, durationSec]);
+    if (follows) return;
+    controller.setRate(1);
+    return leadRoom(client, controller);
+  }, [follows, client, controller]);
+
+  useEffect(() => {
+    if (!follows) return;
+    if (!onBreak && !stopped) return followHost(client, { controller, durationSec }, () => setOnBreak(true));
+    controller.pause();
+    client.setStatus('paused');
+  }, [follows, onBreak, stopped, client, controller, durationSec]);
 
   function seek(positionSec: number): void {
     controller.seek(positionSec);
     client.command('seek', controller.state.getState().positionSec);
   }
 
-  function takeBreak(): void {
-    setOnBreak(true);
-    controller.pause();
+  if (!follows) {
+    return {
+      paused,
+      label: paused ? 'Play' : 'Pause',
+      pause: controller.pause,
+      toggle: controller.toggle,
+      seek,
+    };
   }
-
-  if (hosting) return { paused: hostPaused, pause: controller.pause, toggle: controller.toggle, seek };
-  return { paused: onBreak, pause: takeBreak, toggle: onBreak ? () => setOnBreak(false) : takeBreak };
+  return {
+    paused: onBreak,
+    label: onBreak ? 'Catch up' : 'Take a break',
+    toggle: () => setOnBreak(!onBreak),
+    pause() {
+      controller.pause();
+      setOnBreak(true);
+    },
+  };
 }
