@@ -1,4 +1,4 @@
-import { filmOf, filmsOf, type Download } from '@coach/core/playback/download-order';
+import { filmOf, filmsOf, inBatches, type Download } from '@coach/core/playback/download-order';
 import { BadDownloadError, type MediaServices } from '@/services/media';
 import { getCatalogue, getCatalogueOrigin } from './catalogue';
 import { CACHE_PATH, openCachedCatalogue, updateCatalogue } from './catalogue-updates';
@@ -6,7 +6,6 @@ import { withDeadline } from './deadline';
 import { downloadStore, noteHeld, orderOf, problemOf, removeFiles, retryDownloads, type DownloadProblem } from './downloads';
 import { partsOf } from './film-parts';
 
-const FILES_AT_ONCE = 5;
 const BATCH_DEADLINE_MS = 120_000;
 
 const isHeld = (file: Download): boolean => downloadStore.getState().held.has(file.path);
@@ -31,8 +30,8 @@ async function downloadBatch(files: Download[], { mediaFiles, mediaServer }: Med
 
 async function downloadMissing(services: MediaServices, stop: AbortSignal): Promise<DownloadProblem | null> {
   const missing = orderOf(getCatalogue()).filter((file) => !isHeld(file));
-  for (let next = 0; next < missing.length && !stop.aborted; next += FILES_AT_ONCE) {
-    const batch = missing.slice(next, next + FILES_AT_ONCE);
+  for (const batch of inBatches(missing)) {
+    if (stop.aborted) break;
     const errors = await withDeadline(BATCH_DEADLINE_MS, stop, (signal) => downloadBatch(batch, services, signal));
     // One bad file must not hold up those behind it.
     const obstacle = errors.find((error) => !(error instanceof BadDownloadError));
@@ -66,6 +65,13 @@ export function syncMedia(services: MediaServices): Promise<void> {
     running = { stop, finished: attempt(services, stop.signal).finally(() => (running = null)) };
   }
   return running.finished;
+}
+
+/** For when an attempt under way may have begun before whatever is wanted now. */
+export async function syncAfresh(services: MediaServices): Promise<void> {
+  const earlier = running;
+  await earlier?.finished;
+  if (!earlier?.stop.signal.aborted) await syncMedia(services);
 }
 
 export async function stopSync(): Promise<void> {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices, type Services } from '@/services/services';
 import { downloadStore } from './downloads';
-import { openMedia, stopSync, syncMedia } from './sync';
+import { openMedia, stopSync, syncAfresh, syncMedia } from './sync';
 
 const FIRST_RETRY_MS = 3000;
 const SLOWEST_RETRY_MS = 300_000;
@@ -10,17 +10,15 @@ const SLOWEST_RETRY_MS = 300_000;
 /** Syncs now and whenever it may help, until the returned function is called. */
 function keepInSync(services: Services): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function sync(): void {
-    clearTimeout(timer);
-    void syncMedia(services);
-  }
+  const sync = (): void => void syncMedia(services);
 
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && sync());
   const stopWatchingNetwork = services.connectivity.subscribe(() => services.connectivity.isOnline() && sync());
   const stopWatchingDownloads = downloadStore.subscribe(({ retries, failures }, before) => {
-    if (retries > before.retries) sync();
-    if (failures > before.failures) timer = setTimeout(sync, Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), SLOWEST_RETRY_MS));
+    if (retries > before.retries) void syncAfresh(services);
+    if (failures === before.failures) return;
+    clearTimeout(timer);
+    if (failures > 0) timer = setTimeout(sync, Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), SLOWEST_RETRY_MS));
   });
   sync();
 

@@ -4,27 +4,16 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/ui/icon-button';
 import { usePlaybackState, type Playback } from './use-playback';
 
-interface Props {
-  playback: Playback;
-  /** Smaller and quieter, where pausing is not the screen's main action. */
-  compact?: boolean;
-  onPress?: () => void;
-}
-
-export function PlayPauseButton({
-  playback,
-  compact,
-  onPress = playback.controller.toggle,
-}: Props): ReactNode {
+export function PlayPauseButton({ playback }: { playback: Playback }): ReactNode {
   const isPlaying = usePlaybackState(playback, ({ playing }) => playing);
   return (
     <IconButton
       icon={isPlaying ? Pause : Play}
       label={isPlaying ? 'Pause' : 'Play'}
-      size={compact ? 60 : 80}
-      variant={compact ? 'fill' : 'primary'}
+      size={80}
+      variant="primary"
       filled
-      onPress={onPress}
+      onPress={playback.controller.toggle}
     />
   );
 }

@@ -60,6 +60,16 @@ export function downloadOrder(catalogue: CatalogueData): Download[] {
   return [...new Map(files.map((file) => [file.path, file])).values()];
 }
 
+const FILES_AT_ONCE = 5;
+
+/** Groups files to fetch together, in order. Pictures never wait in a batch with clips, which are far bigger. */
+export function inBatches(files: readonly Download[]): Download[][] {
+  const isClip = ({ path }: Download): boolean => path.endsWith('.mp4');
+  return [files.filter((file) => !isClip(file)), files.filter(isClip)].flatMap((kind) =>
+    kind.flatMap((_, i) => (i % FILES_AT_ONCE === 0 ? [kind.slice(i, i + FILES_AT_ONCE)] : [])),
+  );
+}
+
 /** How far the download has come, from 0 to 1, towards the last of `wanted` (by default, of everything). */
 export function downloadedShare(
   order: readonly Download[],
