@@ -24,18 +24,30 @@ const CALM: Forms = {
   long: ['Long *', 'Unhurried *'],
 };
 
-/** Words of a move's name that people know it by. */
-const NICKNAMES =
-  /\b(squat|lunge|bridge|deadlift|push-up|row|plank|bird dog|dead bug|clamshell|burpee|jack|jab|uppercut|kick|grapevine)(?=s?\b)/i;
+/** What people call the moves whose names have these words. */
+const NICKNAMES = [
+  'Squat',
+  'Lunge',
+  'Jab',
+  'Uppercut',
+  'Jack',
+  'Grapevine',
+  'Push-Up',
+  'Bridge',
+  'Kick',
+  'Burpee',
+  'Plank',
+  'Bird Dog',
+  'Dead Bug',
+  'Clamshell',
+];
 
 /** Such as "Lunges and Push-Ups". */
 function fromContents(moves: MoveFacts[]): string[] {
-  const names = moves.flatMap((move) => NICKNAMES.exec(move.name)?.[0] ?? []);
-  const plurals = [
-    ...new Set(names.map((name) => `${name.replace(/\b[a-z]/g, (letter) => letter.toUpperCase())}s`)),
-  ];
-  return plurals.flatMap((first, index) =>
-    plurals.slice(index + 1).map((second) => `${first} and ${second}`),
+  const names = moves.map((move) => move.name).join();
+  const inside = NICKNAMES.filter((nickname) => new RegExp(`\\b${nickname}s?\\b`, 'i').test(names));
+  return inside.flatMap((first, index) =>
+    inside.slice(index + 1).map((second) => `${first}s and ${second}s`),
   );
 }
 
