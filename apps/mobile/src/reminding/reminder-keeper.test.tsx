@@ -13,11 +13,6 @@ import { clearReminders } from './reconcile';
 import { ReminderKeeper } from './reminder-keeper';
 import { useReminderStatus } from './reminder-status';
 
-jest.mock(
-  'expo-notifications',
-  () => jest.requireActual<{ expoNotifications: object }>('../../test/phone-notifications').expoNotifications,
-);
-
 const MONDAY = '2027-01-04';
 const at = (date: string, time: string) => new Date(`${date}T${time}`).getTime();
 const everyDay = (time: string) => [0, 1, 2, 3, 4, 5, 6].map((weekday) => aReminder(weekday, time));

@@ -3,8 +3,9 @@ import { useStore } from 'zustand';
 import { plural } from '@/ui/format';
 import { ErrorNote } from '@/ui/note';
 import { TopBanner } from '@/ui/top-banner';
-import { SAVE_FAILED } from './save-failed';
 import { useRecordStore } from './use-records';
+
+const SAVE_FAILED = 'I couldn’t save that. Free some space on this device, then try again.';
 
 /** Tells her of a save that failed, or of records that could not be read. */
 export function StoreNotice(): ReactNode {

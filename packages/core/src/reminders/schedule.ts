@@ -3,7 +3,7 @@ import type { Records } from '../records/records';
 import type { Reminder } from '../records/reminder';
 
 /** iOS keeps 64 pending notifications and drops any more without a word. */
-export const MOST_PENDING = 60;
+const MOST_PENDING = 60;
 
 /** A one-off notification. A repeating one could not skip a day that she has already done. */
 export interface DatedReminder {
