@@ -41,7 +41,8 @@ export function useEditDay(): (day: PlanDay, edit: Edit, onRemark?: (remark: Rem
     const after = currentSchedule(records().plans);
     if (!before || !after || after === before) return;
 
-    const restore = (current: Schedule): Schedule => (current.plan.id === before.plan.id ? before : current);
+    // An Undo that lingers on screen must not take a newer edit or a settled week with it.
+    const restore = (current: Schedule): Schedule => (current === after ? before : current);
     const undo = { label: 'Undo', onPress: () => changeSchedule(restore) };
     const fault = ruleBroken(before, after, fitting);
     if (fault)
