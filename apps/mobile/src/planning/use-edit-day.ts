@@ -3,7 +3,7 @@ import { edited, ruleBroken, type Edit } from '@coach/core/plan/edits';
 import type { PlanDay, Schedule } from '@coach/core/plan/plan';
 import { useRecordStore } from '@/store/use-records';
 import type { Action } from '@/ui/note';
-import { showToast } from '@/ui/toast';
+import { dismissToast, showToast } from '@/ui/toast';
 import { useFitting } from './use-fitting';
 import { useChangeSchedule } from './use-schedule';
 import { useToday } from './use-today';
@@ -44,6 +44,7 @@ export function useEditDay(): (day: PlanDay, edit: Edit, onRemark?: (remark: Rem
     // An Undo that lingers on screen must not take a newer edit or a settled week with it.
     const restore = (current: Schedule): Schedule => (current === after ? before : current);
     const undo = { label: 'Undo', onPress: () => changeSchedule(restore) };
+    dismissToast();
     const fault = ruleBroken(before, after, fitting);
     if (fault)
       onRemark({ message: `${fault.message} It’s your plan, so your change stands.`, undo, schedule: after });

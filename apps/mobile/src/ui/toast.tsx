@@ -17,7 +17,7 @@ const SHOWN_MS = 8000;
 const ABOVE_TAB_BAR = 84;
 
 const useToast = create<{ toast?: Toast }>(() => ({}));
-const dismiss = (): void => useToast.setState({ toast: undefined });
+export const dismissToast = (): void => useToast.setState({ toast: undefined });
 
 /** Confirms something that she just did, with a way to undo it. Never for errors: it goes by itself. */
 export function showToast(message: string, action?: Action): void {
@@ -31,12 +31,12 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(dismiss, toast.action ? SHOWN_MS : SHOWN_MS / 2);
+    const timer = setTimeout(dismissToast, toast.action ? SHOWN_MS : SHOWN_MS / 2);
     return () => clearTimeout(timer);
   }, [toast]);
 
   const act = (): void => {
-    dismiss();
+    dismissToast();
     toast?.action?.onPress();
   };
 
