@@ -1,12 +1,13 @@
 import type { Vault } from '@/services/account';
+import { siteStorage } from './site-storage';
 
 const KEY = 'account';
 
 /** A browser has no keychain. Its storage is at least closed to every other origin. */
 export function deviceVault(): Vault {
   return {
-    read: () => localStorage.getItem(KEY),
+    read: () => siteStorage()?.getItem(KEY) ?? null,
     write: (secret) => new Promise((resolve) => resolve(localStorage.setItem(KEY, secret))),
-    clear: () => Promise.resolve(localStorage.removeItem(KEY)),
+    clear: () => Promise.resolve(siteStorage()?.removeItem(KEY)),
   };
 }

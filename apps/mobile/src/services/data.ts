@@ -3,6 +3,8 @@ import type { DatedReminder } from '@coach/core/reminders/schedule';
 
 /** Text by key, read and written at once. A write that fails throws. */
 export interface KeyValueStorage {
+  /** Her browser's settings let the app keep nothing, so every write fails. */
+  isBlocked?: boolean;
   keys(): string[];
   read(key: string): string | undefined;
   write(key: string, text: string): void;

@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useServices } from '@/services/services';
 import { plural } from '@/ui/format';
 import { ErrorNote } from '@/ui/note';
 import { TopBanner } from '@/ui/top-banner';
 import { useRecordStore } from './use-records';
 
-const SAVE_FAILED = 'I couldn’t save that. Free some space on this device, then try again.';
+const NO_ROOM = 'I couldn’t save that. Free some space on this device, then try again.';
+const BLOCKED =
+  'I couldn’t save that. Allow cookies and site data for this site in your browser, then reload.';
 
 /** Tells her of a save that failed, or of records that could not be read. */
 export function StoreNotice(): ReactNode {
   const store = useRecordStore();
+  const failure = useServices().storage.isBlocked ? BLOCKED : NO_ROOM;
   const hasFailedSave = useStore(store.state, (state) => state.hasFailedSave);
   const unreadableCount = useStore(store.state, (state) => state.unreadableCount);
   if (!hasFailedSave && unreadableCount === 0) return null;
@@ -18,7 +22,7 @@ export function StoreNotice(): ReactNode {
   return (
     <TopBanner>
       <ErrorNote
-        message={hasFailedSave ? SAVE_FAILED : unreadable}
+        message={hasFailedSave ? failure : unreadable}
         action={{
           label: 'Dismiss',
           onPress: hasFailedSave ? store.dismissFailedSave : store.setUnreadableAside,
