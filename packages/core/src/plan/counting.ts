@@ -36,29 +36,34 @@ export function dayFor(
   return own.videoId && own.status !== 'done' ? { schedule, day: own, ask: true } : undefined;
 }
 
-function withDaysUpdated(
-  { plans, logs }: Training,
-  dayIds: (string | undefined)[],
-  today: CalendarDate,
-): Training {
-  const isTouched = ({ days }: Schedule): boolean => days.some(({ id }) => dayIds.includes(id));
+function withDayUpdated({ plans, logs }: Training, dayId: string | undefined, today: CalendarDate): Training {
+  if (dayId === undefined) return { plans, logs };
+  const isTouched = ({ days }: Schedule): boolean => days.some(({ id }) => id === dayId);
   return { logs, plans: plans.map((each) => (isTouched(each) ? withStatuses(each, logs, today) : each)) };
 }
 
 export function withLogDeleted({ plans, logs }: Training, logId: string, today: CalendarDate): Training {
-  const dayId = logs.find(({ id }) => id === logId)?.planDayId;
-  return withDaysUpdated({ plans, logs: logs.filter(({ id }) => id !== logId) }, [dayId], today);
+  const log = logs.find(({ id }) => id === logId);
+  if (!log) return { plans, logs };
+  return withDayUpdated({ plans, logs: logs.filter((each) => each !== log) }, log.planDayId, today);
+}
+
+function keepsItsDay(plans: readonly Schedule[], { planDayId, date }: WorkoutLog): boolean {
+  if (planDayId === undefined) return false;
+  return plans.some(({ plan, days }) =>
+    days.some((day) => day.id === planDayId && day.date <= date && date < weekStart(plan, day.week + 1)),
+  );
+}
+
+function withItsDay(plans: readonly Schedule[], log: WorkoutLog): WorkoutLog {
+  if (keepsItsDay(plans, log)) return log;
+  const match = dayFor(plans, log.videoId, log.date);
+  return { ...log, planDayId: match?.ask === false ? match.day.id : undefined };
 }
 
 /** Saves a new or corrected log. It keeps its day while its date allows, and otherwise finds the one it fits. */
 export function withLogSaved(training: Training, log: WorkoutLog, today: CalendarDate): Training {
   const { plans, logs } = withLogDeleted(training, log.id, today);
-  const keepsItsDay = plans.some(({ plan, days }) =>
-    days.some(
-      (day) => day.id === log.planDayId && day.date <= log.date && log.date < weekStart(plan, day.week + 1),
-    ),
-  );
-  const match = keepsItsDay ? undefined : dayFor(plans, log.videoId, log.date);
-  const linked = keepsItsDay ? log : { ...log, planDayId: match?.ask === false ? match.day.id : undefined };
-  return withDaysUpdated({ plans, logs: withLog(logs, linked) }, [linked.planDayId], today);
+  const linked = withItsDay(plans, log);
+  return withDayUpdated({ plans, logs: withLog(logs, linked) }, linked.planDayId, today);
 }

@@ -10,12 +10,16 @@ export type Entries = Map<string, unknown>;
 
 const kindOf = (name: ListName): ListKind<unknown> => LISTS[name];
 
+/** By the part of a key that comes before the id. */
+const SCHEMAS = new Map<string, z.ZodType>([
+  ...Object.entries(SINGLES),
+  ...LIST_NAMES.map((name) => [`${name}/`, LISTS[name].schema] as const),
+]);
+
 /** The schema of the record at `key`, unless the key holds something else. */
 export function schemaAt(key: string): z.ZodType | undefined {
-  const list = LIST_NAMES.find((name) => key.startsWith(`${name}/`));
-  if (list) return LISTS[list].schema;
-  const single = SINGLE_NAMES.find((name) => name === key);
-  return single && SINGLES[single];
+  const slash = key.indexOf('/');
+  return SCHEMAS.get(slash < 0 ? key : key.slice(0, slash + 1));
 }
 
 /** The entries that `changes` touches. Records are immutable, so identity says what is new. */
