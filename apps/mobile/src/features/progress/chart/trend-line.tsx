@@ -1,8 +1,7 @@
-import { curveLinear } from 'd3-shape';
 import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { LineChart, LineChartDimensionsContext } from 'react-native-wagmi-charts';
+import { useMotionLibraries, type MotionLibraries } from '@/ui/motion';
 import { PLOT_HEIGHT, type Plot, type Point } from './plot';
 
 /** LineChart leaves this much of its height empty, for cursor labels. */
@@ -17,7 +16,12 @@ interface Props {
   shaded: boolean;
 }
 
+/** Joins the dots, which stand alone until the chart library has loaded. */
 export function TrendLine({ plot, points, ink, shaded }: Props): ReactNode {
+  const motion = useMotionLibraries();
+  if (!motion) return null;
+
+  const { LineChart, curveLinear } = motion;
   const data = points.map(({ index, value }) => ({ timestamp: index, value }));
   return (
     <LineChart.Provider data={data} xDomain={plot.xDomain} yRange={plot.yRange}>
@@ -28,7 +32,7 @@ export function TrendLine({ plot, points, ink, shaded }: Props): ReactNode {
         yGutter={0}
         shape={curveLinear}
       >
-        {shaded && <Shade ink={ink} />}
+        {shaded && <Shade motion={motion} ink={ink} />}
         <LineChart.Path
           color={ink}
           width={2.5}
@@ -42,8 +46,8 @@ export function TrendLine({ plot, points, ink, shaded }: Props): ReactNode {
 }
 
 /** LineChart.Gradient is cut off at 300 points in a browser. */
-function Shade({ ink }: { ink: string }): ReactNode {
-  const { area, width } = use(LineChartDimensionsContext);
+function Shade({ motion, ink }: { motion: MotionLibraries; ink: string }): ReactNode {
+  const { area, width } = use(motion.LineChartDimensionsContext);
   return (
     <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
       <Path d={area} fill={ink} opacity={0.1} />

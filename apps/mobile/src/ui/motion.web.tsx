@@ -1,0 +1,29 @@
+import { useEffect, type ReactNode } from 'react';
+import { createStore, useStore } from 'zustand';
+import type { MotionLibraries } from './motion';
+import { Stack } from './stack';
+
+const loaded = createStore<MotionLibraries | null>(() => null);
+
+function load(): void {
+  import('./motion-libraries').then(
+    (libraries) => loaded.setState(libraries, true),
+    // She may be offline. The next screen that wants them tries again.
+    () => undefined,
+  );
+}
+
+/** Fetches the libraries once the first screen is up, so that no later screen waits for them or needs the network. */
+export function MotionRoot({ children }: { children: ReactNode }): ReactNode {
+  useEffect(() => {
+    // Safari has no idle callback.
+    const whenIdle = window.requestIdleCallback ?? setTimeout;
+    whenIdle(load);
+  }, []);
+  return <Stack grow>{children}</Stack>;
+}
+
+export function useMotionLibraries(): MotionLibraries | null {
+  useEffect(load, []);
+  return useStore(loaded);
+}
