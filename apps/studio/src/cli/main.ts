@@ -1,3 +1,5 @@
+import { argv } from 'node:process';
+
 interface Command {
   usage: string;
   /** Loaded on demand: the commands that draw the coach take seconds to start. */
@@ -18,7 +20,7 @@ const COMMANDS: Record<string, Command> = {
   'check-catalogue': { usage: '[--media media]', load: () => import('../films/check-command') },
 };
 
-const [name = '--help', ...args] = process.argv.slice(2);
+const [name = '--help', ...args] = argv.slice(2);
 
 if (Object.hasOwn(COMMANDS, name)) {
   try {

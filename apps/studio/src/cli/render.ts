@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { renderMoves } from '../clips/render-moves';
+import { mediaDirOf } from '../films/media-folder';
 import { selectIds } from '../moves/load';
 import { wholeNumber } from './options';
 
@@ -10,9 +11,13 @@ export async function run(args: string[]): Promise<void> {
     allowPositionals: true,
     options: {
       jobs: { type: 'string', default: String(availableParallelism()) },
-      media: { type: 'string', default: 'media' },
+      media: { type: 'string' },
     },
   });
   const jobs = wholeNumber('--jobs', values.jobs, 1, 512);
-  await renderMoves(selectIds(positionals), { mediaDir: values.media, jobs, report: console.log });
+  await renderMoves(selectIds(positionals), {
+    mediaDir: mediaDirOf(values.media),
+    jobs,
+    report: console.log,
+  });
 }

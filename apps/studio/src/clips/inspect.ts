@@ -21,7 +21,7 @@ export async function inspectClip(file: Buffer): Promise<ClipFacts> {
   const samples = Buffer.concat(packets.map((packet) => packet.data));
   const start = file.length - samples.length;
 
-  const rules = {
+  const rules: Record<string, boolean> = {
     [`be ${CLIP_SIDE} pixels square`]: config.codedWidth === CLIP_SIDE && config.codedHeight === CLIP_SIDE,
     'start with its only key frame': packets.every(({ type }, i) => (type === 'key') === (i === 0)),
     [`show ${FPS} frames a second in order`]: packets.every(

@@ -1,7 +1,7 @@
 import type { Foot } from '../../motion/types';
 import { defineMove } from '../define';
 import { reaching } from '../shared/arms';
-import { foot, FROM_THE_CORNER, SQUAT_STANCE, squatting } from '../shared/standing';
+import { FROM_THE_CORNER, SQUAT_STANCE, squatting } from '../shared/standing';
 
 const IN_THE_AIR: Foot = { flex: 9, spread: 8, turn: 16, bend: 12, point: 30 };
 
