@@ -8,6 +8,9 @@ import { MoveStill, VideoStill } from '@/media/stills';
 /** These leave the top and bottom of a square still empty, so they can fill a wide frame. */
 const LOW_POSITIONS: Move['position'][] = ['plank', 'quadruped', 'prone', 'supine', 'side_lying'];
 
+/** Any wider, and a side plank would lose its raised hand. */
+export const COVER_RATIO = 1.25;
+
 /** A video's picture, for a frame wider than it is tall. Given her swaps, it shows the move that she will do. */
 export function CoverStill({ video, swaps = [] }: { video: Video; swaps?: Swap[] }): ReactNode {
   const cover = useCatalogue().moveById.get(video.coverMoveId ?? '');

@@ -13,7 +13,7 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { CoverStill } from '../cover-still';
+import { COVER_RATIO, CoverStill } from '../cover-still';
 import { openVideo } from '../open-video';
 
 /** The category, two lines of title and the facts: cards side by side are equally tall. */
@@ -65,7 +65,7 @@ export const WorkoutCard = memo(function WorkoutCard({ video, sideways }: Props)
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: RADIUS.card },
   sideways: { flexDirection: 'row' },
-  stillAbove: { aspectRatio: 1.22 },
+  stillAbove: { aspectRatio: COVER_RATIO },
   stillBeside: { width: 88 },
   words: { margin: 12 },
   title: { flexGrow: 1 },

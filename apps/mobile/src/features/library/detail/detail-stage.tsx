@@ -10,7 +10,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Inline } from '@/ui/stack';
 import { Stage } from '@/ui/stage';
 import { GroundContext } from '@/ui/theme';
-import { CoverStill } from '../cover-still';
+import { COVER_RATIO, CoverStill } from '../cover-still';
 import { useFavourite } from '../favourites/use-favourite';
 
 export function HeartButton({ video }: { video: Video }): ReactNode {
@@ -42,7 +42,7 @@ export function DetailStage({ video, swaps }: { video: Video; swaps?: Swap[] }):
 
 const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: 16 / 9 },
-  // She stands clear of the badge, in a frame not so wide that a floor pose loses its top.
-  coach: { alignSelf: 'center', maxWidth: 330, aspectRatio: 1.4, marginTop: 48 },
+  // She stands clear of the badge.
+  coach: { alignSelf: 'center', maxWidth: 290, aspectRatio: COVER_RATIO, marginTop: 48 },
   controls: { position: 'absolute', left: 20, right: 20 },
 });

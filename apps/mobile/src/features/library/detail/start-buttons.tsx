@@ -23,7 +23,9 @@ export function StartButtons({ video, dayId }: { video: Video; dayId?: string })
         reason="Not saved on this device yet"
         onPress={() => router.push(videoRoute('/player', video.id, { day: dayId }))}
       />
-      <LiveButton label="Do live with a friend" videoId={video.id} host />
+      <Stack justify="center" style={{ flexGrow: 1 }}>
+        <LiveButton label="Do live with a friend" videoId={video.id} host />
+      </Stack>
     </Columns>
   );
 }

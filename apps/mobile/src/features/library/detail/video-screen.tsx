@@ -16,7 +16,7 @@ import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { Stage } from '@/ui/stage';
 import { Text } from '@/ui/text';
-import { CoverStill } from '../cover-still';
+import { COVER_RATIO, CoverStill } from '../cover-still';
 import { DetailStage, HeartButton } from './detail-stage';
 import { FilmDownload } from './film-download';
 import { FilmNotes, SwapNotes } from './fit-notes';
@@ -63,7 +63,7 @@ function VideoDetail({ video, dayId }: { video: Video; dayId?: string }): ReactN
         <MoveGuide move={shown} />
       </Section>
     ) : (
-      <Stage radius="panel" style={{ aspectRatio: 4 / 3 }}>
+      <Stage radius="panel" style={{ aspectRatio: COVER_RATIO }}>
         <CoverStill video={video} swaps={timeline?.swaps} />
       </Stage>
     );
