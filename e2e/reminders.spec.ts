@@ -1,7 +1,10 @@
 import { NO_RECORDS } from '@coach/core/records/records';
+import { shippedCatalogue } from '@coach/core/test/media';
+import { aSchedule } from '@coach/core/test/plans';
 import { aLog, aProfile, aReminder } from '@coach/core/test/records';
 import { setNotificationPermission, watchNotifications } from './support/notifications';
 import { onboard } from './support/onboarding';
+import { changeDay } from './support/plan';
 import { readStorage, seedRecords } from './support/records';
 import { expect, test } from './support/test';
 
@@ -48,6 +51,22 @@ test('she sets a time, sees it on Today, is reminded, and a tap opens Today', as
   await shown.tapLast();
   await expect(page).toHaveURL('/');
   await expect(page.getByRole('button', { name: /Next reminder (Tomorrow|Wednesday), 18:30/ })).toBeVisible();
+});
+
+test('a reminder moves with its workout, until she takes the days into her own hands', async ({ page }) => {
+  await setNotificationPermission(page, 'granted');
+  await seedRecords(page, { ...DAILY_AT_SIX, reminders: [], plans: [aSchedule(shippedCatalogue())] });
+  await page.goto('/plan');
+  await changeDay(page, 'Tuesday 5 January', 'Make it a rest day');
+  await changeDay(page, 'Monday 4 January', 'Move to another day');
+  await page.getByRole('dialog').getByRole('button', { name: 'Wednesday 6 January' }).click();
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await page.getByRole('button', { name: 'Next reminder Wednesday, 18:00' }).click();
+
+  await expect(page.getByRole('switch', { name: 'Follow my plan' })).toBeChecked();
+  await page.getByRole('switch', { name: 'Tuesday' }).click();
+  await expect(page.getByText('Next: Tomorrow, 18:00')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Follow my plan' })).not.toBeChecked();
 });
 
 test('a day that is already done gets no reminder', async ({ page }) => {

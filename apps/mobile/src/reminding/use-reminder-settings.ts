@@ -1,17 +1,25 @@
 import type { Reminder } from '@coach/core/records/reminder';
-import { weekOfReminders } from '@coach/core/reminders/week';
+import {
+  followsPlan,
+  weekOfReminders,
+  withRemindersEdited,
+  withRemindersSwitched,
+} from '@coach/core/reminders/week';
 import type { NotificationPermission } from '@/services/data';
 import { useServices } from '@/services/services';
-import { useChangeRecords, useRecords } from '@/store/use-records';
+import { useChangeRecords } from '@/store/use-records';
 import { notePermission, useReminderStatus } from './reminder-status';
+import { useReminderRecords } from './use-reminder-records';
 
 interface ReminderSettings {
   isOn: boolean;
+  isFollowingPlan: boolean;
   /** A reminder for each weekday from Monday. */
   week: Reminder[];
   permission: NotificationPermission | undefined;
   askPermission: () => void;
   turn: (on: boolean) => void;
+  followPlan: (on: boolean) => void;
   edit: (edit: (reminder: Reminder) => Reminder) => void;
 }
 
@@ -19,24 +27,21 @@ export function useReminderSettings(): ReminderSettings {
   const { notifications } = useServices();
   const change = useChangeRecords();
   const permission = useReminderStatus((status) => status.permission);
-  const isOn = useRecords(({ preferences }) => preferences.remindersOn);
-  const reminders = useRecords((records) => records.reminders);
-  const plans = useRecords((records) => records.plans);
-  const profile = useRecords((records) => records.profile);
+  const saved = useReminderRecords();
   const askPermission = (): void => notePermission(notifications.requestPermission());
 
   return {
-    isOn,
-    week: weekOfReminders({ reminders, plans, profile }),
+    isOn: saved.preferences.remindersOn,
+    isFollowingPlan: followsPlan(saved),
+    week: weekOfReminders(saved),
     permission,
     askPermission,
     turn(remindersOn) {
-      const isSaved = change((records) => ({
-        preferences: { ...records.preferences, remindersOn },
-        reminders: weekOfReminders(records),
-      }));
+      const isSaved = change((records) => withRemindersSwitched(records, { remindersOn }));
       if (isSaved && remindersOn && permission === 'undetermined') askPermission();
     },
-    edit: (edit) => change((records) => ({ reminders: weekOfReminders(records).map(edit) })),
+    followPlan: (remindersFollowPlan) =>
+      change((records) => withRemindersSwitched(records, { remindersFollowPlan })),
+    edit: (edit) => change((records) => withRemindersEdited(records, edit)),
   };
 }

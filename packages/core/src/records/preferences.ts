@@ -6,5 +6,7 @@ export const preferencesSchema = z.object({
   units: unitSchema.optional(),
   voiceMuted: z.boolean().default(false),
   remindersOn: z.boolean().default(false),
+  /** Whether they fall on her workout days, wherever those move, or on weekdays that she chose. */
+  remindersFollowPlan: z.boolean().optional(),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

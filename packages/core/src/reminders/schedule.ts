@@ -1,9 +1,16 @@
-import { addDays, localDate, weekdayOf, type CalendarDate } from '../calendar/date';
-import type { Records } from '../records/records';
+import { addDays, DAYS_IN_WEEK, localDate, weekdayOf, type CalendarDate } from '../calendar/date';
+import { currentSchedule, dayOn } from '../plan/days';
+import { PLAN_DAYS } from '../plan/plan';
+import type { WorkoutLog } from '../records/log';
 import type { Reminder } from '../records/reminder';
+import { followsPlan, weekOfReminders, type ReminderRecords } from './week';
 
 /** iOS keeps 64 pending notifications and drops any more without a word. */
 const MOST_PENDING = 60;
+/** Far enough for one reminder a week to make up the number, even after a plan with nothing left in it. */
+const HORIZON_DAYS = PLAN_DAYS + MOST_PENDING * DAYS_IN_WEEK;
+/** A workout that began longer ago than this has been left, and she may need reminding of it. */
+const WORKOUT_MS = 2 * 3_600_000;
 
 /** A one-off notification. A repeating one could not skip a day that she has already done. */
 export interface DatedReminder {
@@ -18,40 +25,44 @@ export interface DatedReminder {
 /** It names no workout: a title on her lock screen could tell anyone that she is pregnant. */
 export const REMINDER_TEXT = { title: 'Time to move', body: 'Your workout is ready when you are.' };
 
-/**
- * The dates from `today` on that need no reminder. Where a workout is planned, only that workout
- * settles the day: a stretch in the morning does not stand in for it.
- */
-export function doneDates(
-  { logs, plans }: Pick<Records, 'logs' | 'plans'>,
-  today: CalendarDate,
-): CalendarDate[] {
-  const dates = new Set(logs.filter((log) => log.completed && log.date >= today).map((log) => log.date));
-  const days = plans.find(({ plan }) => plan.status === 'active')?.days ?? [];
-  for (const { date, status, videoId } of days) {
-    if (date < today || videoId === undefined) continue;
-    if (status === 'pending') dates.delete(date);
-    else dates.add(date);
-  }
-  return [...dates];
+interface Known extends ReminderRecords {
+  logs: readonly WorkoutLog[];
+  /** When the workout under way began, if there is one. */
+  startedAt?: string;
+}
+
+/** Where a workout is planned, only that workout settles the day: a stretch in the morning does not stand in for it. */
+function isWanted({ enabled }: Reminder, date: CalendarDate, known: Known): boolean {
+  const schedule = currentSchedule(known.plans);
+  const day = schedule && dayOn(schedule, date);
+  const isHerDay = day && followsPlan(known) ? day.videoId !== undefined : enabled;
+  if (!isHerDay) return false;
+  return day?.videoId
+    ? day.status === 'pending'
+    : !known.logs.some((log) => log.completed && log.date === date);
+}
+
+function isMidWorkout(at: number, { startedAt }: Known): boolean {
+  return startedAt !== undefined && Math.abs(at - Date.parse(startedAt)) < WORKOUT_MS;
 }
 
 /** Her soonest reminders after `now`, by the device's own clock. */
-export function upcomingReminders(
-  reminders: readonly Reminder[],
-  skipped: readonly CalendarDate[],
-  now: Date,
-  count = MOST_PENDING,
-): DatedReminder[] {
-  const times = new Map(
-    reminders.filter(({ enabled }) => enabled).map(({ weekday, time }) => [weekday, time]),
-  );
+export function upcomingReminders(records: Known, now: Date, count = MOST_PENDING): DatedReminder[] {
+  if (!records.preferences.remindersOn) return [];
+  const today = localDate(now);
+  const known = { ...records, logs: records.logs.filter(({ date }) => date >= today) };
+  const week = weekOfReminders(known);
+
   const upcoming: DatedReminder[] = [];
-  for (let date = localDate(now); times.size > 0 && upcoming.length < count; date = addDays(date, 1)) {
-    const time = times.get(weekdayOf(date));
-    if (time === undefined || skipped.includes(date)) continue;
+  for (let ahead = 0; ahead <= HORIZON_DAYS && upcoming.length < count; ahead++) {
+    const date = addDays(today, ahead);
+    const itsWeekday = weekdayOf(date);
+    const reminder = week.find(({ weekday }) => weekday === itsWeekday);
+    if (!reminder || !isWanted(reminder, date, known)) continue;
+    const { time } = reminder;
     const at = new Date(`${date}T${time}:00`).getTime();
-    if (at > now.getTime()) upcoming.push({ id: `reminder-${at}`, date, time, at });
+    if (at > now.getTime() && !isMidWorkout(at, known))
+      upcoming.push({ id: `reminder-${at}`, date, time, at });
   }
   return upcoming;
 }

@@ -1,5 +1,6 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import type { ReactNode } from 'react';
 import { useReminderStatus } from '@/reminding/reminder-status';
 import { useNextReminder } from '@/reminding/use-next-reminder';
@@ -15,7 +16,7 @@ import { ReminderTimes } from './reminder-times';
 
 export function RemindersScreen(): ReactNode {
   const { notifications } = useServices();
-  const { isOn, turn } = useReminderSettings();
+  const { isOn, turn, isFollowingPlan, followPlan } = useReminderSettings();
   const hasFailed = useReminderStatus((status) => status.hasFailed);
   const next = useNextReminder();
   return (
@@ -35,6 +36,17 @@ export function RemindersScreen(): ReactNode {
           on={isOn}
           onChange={turn}
         />
+        {isOn && (
+          <SwitchRow
+            icon={CalendarSync}
+            title="Follow my plan"
+            detail={
+              isFollowingPlan ? 'On workout days, even when they move' : 'Off, so I keep to the days below'
+            }
+            on={isFollowingPlan}
+            onChange={followPlan}
+          />
+        )}
       </RowGroup>
       {isOn && <ReminderTimes />}
       <Text variant="small" color="muted">
