@@ -88,3 +88,12 @@ test('Regenerate asks first, replaces the plan only on success, and keeps her lo
   ]);
   expect(records.logs).toHaveLength(4);
 });
+
+test('Regenerate gives other workouts, even on the day that she made her plan', async ({ page }) => {
+  const videoIds = async () => workoutDays(await storedSchedule(page)).map(({ videoId }) => videoId);
+  await onboard(page);
+  await page.getByRole('button', { name: 'Regenerate' }).click();
+  const first = await videoIds();
+  await page.getByRole('dialog').getByRole('button', { name: 'Regenerate' }).click();
+  await expect.poll(videoIds).not.toEqual(first);
+});

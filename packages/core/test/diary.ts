@@ -5,6 +5,7 @@ import { currentSchedule, dayOn } from '../src/plan/days';
 import { edited, ruleBroken, type Edit } from '../src/plan/edits';
 import { offerFor, withOfferAccepted } from '../src/plan/offers';
 import type { Offer, PlanDay, Schedule } from '../src/plan/plan';
+import { refittedAfresh } from '../src/plan/refit';
 import type { Fitting } from '../src/plan/rules/brief';
 import { plansSettled } from '../src/plan/settle';
 import { withNewPlan } from '../src/plan/succession';
@@ -92,7 +93,8 @@ export class Diary implements Training {
   }
 
   refit(fit: Partial<Fit>): this {
-    return this.open({ fitting: { ...this.fitting, fit: { ...this.fitting.fit, ...fit } } });
+    const fitting = { ...this.fitting, fit: { ...this.fitting.fit, ...fit } };
+    return this.open({ fitting, plans: this.plans.map((schedule) => refittedAfresh(schedule, fitting)) });
   }
 
   regenerate(profile: Partial<Profile> = {}): this {

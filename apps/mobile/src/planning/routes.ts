@@ -1,4 +1,5 @@
 import type { PlanDay } from '@coach/core/plan/plan';
+import type { WorkoutLog } from '@coach/core/records/log';
 import { router } from 'expo-router';
 import { videoRoute } from '@/media/video-routes';
 
@@ -8,18 +9,26 @@ export interface Adjustments {
   shorter?: boolean;
 }
 
-export function playDay({ id, videoId = '' }: PlanDay, { easier, shorter }: Adjustments = {}): void {
-  router.push(
-    videoRoute('/player', videoId, {
-      day: id,
-      ...(easier && { easier: '1' }),
-      ...(shorter && { shorter: '1' }),
-    }),
-  );
+function dayRoute(
+  screen: '/video' | '/player',
+  { id, videoId = '' }: PlanDay,
+  { easier, shorter }: Adjustments,
+): string {
+  return videoRoute(screen, videoId, {
+    day: id,
+    ...(easier && { easier: '1' }),
+    ...(shorter && { shorter: '1' }),
+  });
+}
+
+export function playDay(day: PlanDay, adjustments: Adjustments = {}): void {
+  router.push(dayRoute('/player', day, adjustments));
 }
 
 /** Her log of the day if she has one, and otherwise the page of its video. */
-export function openDay({ id, videoId = '' }: PlanDay, logId?: string): void {
-  if (logId) router.push({ pathname: '/log/[id]', params: { id: logId } });
-  else router.push(videoRoute('/video', videoId, { day: id }));
+export function openDay(
+  day: PlanDay,
+  { log, ...adjustments }: Adjustments & { log?: WorkoutLog } = {},
+): void {
+  router.push(log ? { pathname: '/log/[id]', params: { id: log.id } } : dayRoute('/video', day, adjustments));
 }

@@ -46,7 +46,10 @@ export function useGeneration(onDone?: () => void): Generation {
   useEffect(() => () => waiting.current?.abort(), []);
 
   function requestFor(answersOf: AnswersOf): PlanRequest {
-    return planRequest(answersOf(records()).profile, localDate(new Date()), getCatalogue());
+    const today = localDate(new Date());
+    const request = planRequest(answersOf(records()).profile, today, getCatalogue());
+    const redraws = records().plans.filter(({ plan }) => plan.startDate === today).length;
+    return redraws > 0 ? { ...request, redraws } : request;
   }
 
   function adopt(fresh: Schedule, answersOf: AnswersOf, notice?: string): void {

@@ -26,5 +26,10 @@ export function daysBetween(from: CalendarDate, to: CalendarDate): number {
   return (utcMidnight(to).getTime() - utcMidnight(from).getTime()) / MS_IN_DAY;
 }
 
+/** Of nothing it is the empty text, which comes before every date. */
+export function latestDate(dated: readonly { date: CalendarDate }[]): CalendarDate {
+  return dated.reduce((latest, { date }) => (date > latest ? date : latest), '');
+}
+
 /** From 0 for Sunday to 6 for Saturday. */
 export const weekdayOf = (date: CalendarDate): number => utcMidnight(date).getUTCDay();

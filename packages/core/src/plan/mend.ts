@@ -7,6 +7,7 @@ import type { Brief } from './rules/brief';
 import { sameKind, weekAt, withWorkout, workoutsIn, type Candidate, type Lineup } from './rules/candidate';
 import type { Fault } from './rules/fault';
 import { mixFaults } from './rules/hard-rules';
+import { daysShortOfHerKit } from './rules/series';
 import { scoreOf } from './rules/soft-rules';
 
 export interface Mending {
@@ -17,14 +18,8 @@ export interface Mending {
   isHers: (week: number) => boolean;
 }
 
-const WEIGHTS = ['dumbbells', 'band'];
-
-/** Planners assume a bare floor. If she has weights, about half of her strength days should use them. */
-function daysShortOfWeights(lineup: Lineup, week: number, { brief, isHers }: Mending): number {
-  if (isHers(week) || !brief.fit.equipment.some((item) => WEIGHTS.includes(item))) return 0;
-  const strength = workoutsIn(lineup, week).filter(({ category }) => category === 'strength');
-  const weighted = strength.filter(({ video }) => video.equipment.some((item) => WEIGHTS.includes(item)));
-  return Math.max(0, Math.ceil(strength.length / 2) - weighted.length);
+function kitCost(lineup: Lineup, week: number, { brief, isHers }: Mending): number {
+  return isHers(week) ? 0 : daysShortOfHerKit(workoutsIn(lineup, week), brief.trainee, brief.fit);
 }
 
 /** A week's last day touches the next week, so that week's faults count too. */
@@ -56,7 +51,7 @@ function bestChange(changes: Change[], week: number, mending: Mending): Lineup |
     ({ after }) => after.highImpact && brief.trainee.age >= AGE.senior,
     ({ lineup, after }) => workoutsIn(lineup, week).filter(({ video }) => video === after.video).length,
     ({ before, after }) => (before ? before.role !== after.role : after.role === 'recovery'),
-    ({ lineup }) => daysShortOfWeights(lineup, week, mending),
+    ({ lineup }) => kitCost(lineup, week, mending),
     ({ after }) => -levelRank(after.video.level),
     ({ lineup }) => -scoreOf(lineup, brief),
   );
@@ -68,21 +63,17 @@ export function withReplacement(lineup: Lineup, index: number, mending: Mending)
   return bestChange(changesAt(lineup, index, mending.brief), weekAt(index), mending) ?? lineup;
 }
 
-/** Changes the free days of a week, one at a time, for as long as that mends a fault or puts her weights to use. */
+/** Changes the free days of a week, one at a time, for as long as that mends a fault or puts her kit to use. */
 export function withWeekMended(lineup: Lineup, week: number, freeDays: number[], mending: Mending): Lineup {
   const faults = faultCost(lineup, week, mending);
-  const weights = daysShortOfWeights(lineup, week, mending);
-  if (faults + weights === 0) return lineup;
+  const kit = kitCost(lineup, week, mending);
+  if (faults + kit === 0) return lineup;
 
   const helps = (change: Change): boolean => {
     const faultsAfter = faultCost(change.lineup, week, mending);
     if (faultsAfter !== faults) return faultsAfter < faults;
     const isNew = !workoutsIn(lineup, week).some(({ video }) => video === change.after.video);
-    return (
-      isNew &&
-      change.before?.role === change.after.role &&
-      daysShortOfWeights(change.lineup, week, mending) < weights
-    );
+    return isNew && change.before?.role === change.after.role && kitCost(change.lineup, week, mending) < kit;
   };
   const changes = freeDays.flatMap((index) => changesAt(lineup, index, mending.brief)).filter(helps);
   const better = bestChange(changes, week, mending);

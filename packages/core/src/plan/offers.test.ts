@@ -36,7 +36,8 @@ describe('an offer', () => {
 describe('coming back', () => {
   test('is offered after a week away, but not while she trains off plan', () => {
     const her = new Diary().train(7);
-    expect(her.wait(6).offer).toBeUndefined();
+    // She last trained on Saturday, two days ago.
+    expect(her.wait(4).offer).toBeUndefined();
     expect(her.wait(1).offer).toBe('pick_up');
     expect(her.log(aLog({ date: '2027-01-15' })).offer).toBeUndefined();
   });

@@ -1,4 +1,4 @@
-import { DAYS_IN_WEEK, daysBetween, type CalendarDate } from '../calendar/date';
+import { DAYS_IN_WEEK, daysBetween, latestDate, type CalendarDate } from '../calendar/date';
 import type { Level } from '../catalogue/terms';
 import type { Fit } from '../profile/fit';
 import { AGE, type Trainee } from '../profile/profile';
@@ -15,15 +15,16 @@ import { traineeOf } from './request';
 import type { Fitting } from './rules/brief';
 import { pickedUp, withNewPlan } from './succession';
 
-/** The first workout that she has missed since she last trained, if that was a week or more ago. */
+/** The first workout that she has missed since she last trained, once she has been away a week or more. */
 export function stoppedAt(
-  { days }: Schedule,
+  { plan, days }: Schedule,
   logs: readonly WorkoutLog[],
   today: CalendarDate,
 ): PlanDay | undefined {
-  const lastTrained = logs.reduce((last, { date }) => (date > last ? date : last), '');
-  const day = days.find(({ status, date }) => status === 'missed' && date > lastTrained);
-  return day && daysBetween(day.date, today) >= DAYS_IN_WEEK ? day : undefined;
+  const lastTrained = latestDate(logs);
+  const lastSeen = lastTrained > plan.startDate ? lastTrained : plan.startDate;
+  if (daysBetween(lastSeen, today) < DAYS_IN_WEEK) return undefined;
+  return days.find(({ status, date }) => status === 'missed' && date > lastTrained);
 }
 
 /** The level above her own, once her factor has reached the top. */
@@ -38,6 +39,18 @@ function hasHeldTwoWeeks(plan: Plan, fit: Fit): boolean {
   return hasRoom && plan.paces.slice(-2).every(({ reason }) => reason === 'steady');
 }
 
+function offerDue(
+  schedule: Schedule,
+  logs: readonly WorkoutLog[],
+  today: CalendarDate,
+  fit: Fit,
+): Offer | undefined {
+  const { plan } = schedule;
+  if (stoppedAt(schedule, logs, today)) return 'pick_up';
+  if (levelEarned(plan, fit) && paceOf(plan).levelShift === 0) return 'level_up';
+  return hasHeldTwoWeeks(plan, fit) ? 'step_up' : undefined;
+}
+
 /** The one thing to ask her today. An offer that she turns down stays away for the rest of the week. */
 export function offerFor(
   schedule: Schedule,
@@ -45,15 +58,8 @@ export function offerFor(
   today: CalendarDate,
   fit: Fit,
 ): Offer | undefined {
-  const { plan } = schedule;
-  if (plan.status !== 'active') return undefined;
-  const { levelShift, declined = [] } = paceOf(plan);
-
-  const due: Offer[] = [];
-  if (stoppedAt(schedule, logs, today)) due.push('pick_up');
-  else if (levelEarned(plan, fit) && levelShift === 0) due.push('level_up');
-  else if (hasHeldTwoWeeks(plan, fit)) due.push('step_up');
-  return due.find((offer) => !declined.includes(offer));
+  const offer = schedule.plan.status === 'active' ? offerDue(schedule, logs, today, fit) : undefined;
+  return offer && paceOf(schedule.plan).declined?.includes(offer) ? undefined : offer;
 }
 
 export function withOfferDeclined({ plan, days }: Schedule, offer: Offer): Schedule {

@@ -32,6 +32,8 @@ export const planDaySchema = z.object({
   edited: z.boolean().optional(),
   /** The workout that she took off this day, kept so that she can put it back. */
   removedVideoId: z.string().optional(),
+  /** The planner's workout, while fitting has put another in its place. */
+  plannedVideoId: z.string().optional(),
 });
 export type PlanDay = z.infer<typeof planDaySchema>;
 

@@ -1,4 +1,5 @@
 import { levelRank } from '../catalogue/terms';
+import type { Video } from '../catalogue/video';
 import type { Fit } from '../profile/fit';
 import { capsOf } from './caps';
 import { levelOfWeek, openWeek, paceOf, tenthsOfWeek } from './pace';
@@ -18,6 +19,8 @@ const OPENINGS: Record<Reason, string> = {
   felt_hard: 'Last week felt very hard',
   her_choice: 'You asked for a step up',
 };
+
+const CAP_OPENINGS = { pregnant: 'While you’re pregnant', postpartum: 'While you recover from birth' };
 
 /** What changed in a week and why, in one short sentence. A week that has not begun has none. */
 export function explanationOf(plan: Plan, week: number, fit: Fit): Explanation | undefined {
@@ -42,10 +45,20 @@ export function explanationOf(plan: Plan, week: number, fit: Fit): Explanation |
 export function capsExplanation({ trainee, manuallyEdited }: Plan, fit: Fit): string | undefined {
   const caps = capsOf(fit);
   if (!caps.cause) return undefined;
-  const when = caps.cause === 'pregnant' ? 'While you’re pregnant' : 'While you recover from birth';
   const level =
     levelRank(trainee.fitnessLevel) > levelRank(caps.level) ? `keep to ${caps.level} workouts, ` : '';
   const length = trainee.minutesPerSession > caps.minutes ? `plan ${caps.minutes} minutes at most, ` : '';
   const edits = manuallyEdited ? ' Days that you changed yourself stay as you set them.' : '';
-  return `${when}, I ${level}${length}add no extra reps and include pelvic-floor work every week.${edits}`;
+  return `${CAP_OPENINGS[caps.cause]}, I ${level}${length}add no extra reps and include pelvic-floor work every week.${edits}`;
+}
+
+/** The library and a friend can offer her more than her plan would. She may do it, once she knows. */
+export function capsWarning({ level, durationSec }: Video, fit: Fit): string | undefined {
+  const caps = capsOf(fit);
+  const excesses = [
+    levelRank(level) > levelRank(caps.level) && 'harder',
+    durationSec > caps.minutes * 60 && 'longer',
+  ].filter(Boolean);
+  if (!caps.cause || excesses.length === 0) return undefined;
+  return `${CAP_OPENINGS[caps.cause]}, this is ${excesses.join(' and ')} than I’d plan for you. Go at your own pace, and stop when you’ve had enough.`;
 }

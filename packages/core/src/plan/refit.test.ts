@@ -1,12 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import { Diary } from '../../test/diary';
+import { aFilm } from '../../test/films';
 import { aLogFor } from '../../test/plans';
 import { openCatalogue } from '../catalogue/catalogue';
+import type { Level } from '../catalogue/terms';
 import { traitsOf } from '../catalogue/traits';
 import type { Video } from '../catalogue/video';
+import type { Fit, Limit } from '../profile/fit';
 import { faultsIn } from './edits';
 import { WEEKS } from './plan';
-import { capsExplanation } from './reasons';
+import { capsExplanation, capsWarning } from './reasons';
 
 function withVideos(her: Diary, change: (videos: Video[]) => Video[], catalogueIsPartial = false) {
   const { catalogue, fit } = her.fitting;
@@ -110,4 +113,43 @@ test('a film that she chose stays only while its editor says that it suits her l
   });
   expect(her.refit({ limits: ['knees'] }).videos(1)).toContain(film);
   expect(her.refit({ limits: ['knees', 'wrists'] }).videos()).not.toContain(film);
+});
+
+test.each([
+  { limits: ['pregnant'] },
+  { limits: ['knees', 'wrists'] },
+  { equipment: ['dumbbells'] },
+] as Partial<Fit>[])('%j, given and taken back, leaves her plan as it was', (fit) => {
+  const her = new Diary({ fitnessLevel: 'advanced', daysPerWeek: 5 }).train(5);
+  const before = her.schedule;
+  expect(her.refit(fit).schedule).not.toEqual(before);
+  expect(her.refit({ equipment: [], limits: [] }).schedule).toEqual(before);
+});
+
+test('past beginner, the gentle series are planned only for a woman who needs them', () => {
+  const hasGentle = (her: Diary) => her.videos().some(({ tags }) => tags.includes('gentle'));
+  expect(hasGentle(new Diary({}, { limits: ['no_jumping'] }))).toBe(false);
+  expect(hasGentle(new Diary({}, { limits: ['knees', 'wrists'] }))).toBe(true);
+  expect(hasGentle(new Diary({ age: 60 }))).toBe(true);
+});
+
+test.each([
+  { age: 100, seated: 2 },
+  { age: 74, seated: 0 },
+])('at $age, a chair gives her $seated seated workouts of three', ({ age, seated }) => {
+  const trainee = { age, fitnessLevel: 'beginner', daysPerWeek: 3, minutesPerSession: 20 } as const;
+  const her = new Diary(trainee, { equipment: ['chair'] });
+  const seatedIn = (week: number) => her.videos(week).filter(({ tags }) => tags.includes('seated')).length;
+  expect(WEEKS.map(seatedIn)).toEqual(WEEKS.map(() => seated));
+});
+
+test('a workout beyond her caps says so', () => {
+  const warning = (level: Level, minutes: number, ...limits: Limit[]) =>
+    capsWarning(aFilm({ level, durationSec: minutes * 60 }), { equipment: [], limits });
+  expect(warning('advanced', 50, 'pregnant')).toMatch(
+    /^While you’re pregnant, this is harder and longer than/,
+  );
+  expect(warning('beginner', 40, 'postpartum')).toMatch(/^While you recover from birth, this is longer than/);
+  expect(warning('intermediate', 45, 'pregnant')).toBeUndefined();
+  expect(warning('advanced', 90, 'knees')).toBeUndefined();
 });

@@ -4,10 +4,10 @@ import { suitabilityOf } from '../cut/suitability';
 import type { Fit } from '../profile/fit';
 import { mapDays } from './days';
 import { withReplacement, withWeekMended, type Mending } from './mend';
-import { levelOfWeek, openWeek, retargeted } from './pace';
+import { levelOfWeek, openWeek, paceOf, retargeted } from './pace';
 import { WEEKS, type Plan, type PlanDay, type Schedule } from './plan';
 import { herBrief, type Brief, type Fitting } from './rules/brief';
-import { lineupOf, type Candidate, type Lineup } from './rules/candidate';
+import { candidateOf, lineupOf, type Candidate, type Lineup } from './rules/candidate';
 import { mixFaults, workoutFault } from './rules/hard-rules';
 
 /** The day takes the workout's baseline. In a level-up week it keeps its sets: harder moves are step enough. */
@@ -21,8 +21,11 @@ export function dayWith(day: PlanDay, { video, baseline }: Candidate, plan: Plan
   };
 }
 
-function mendingOf({ days }: Schedule, lineup: Lineup, brief: Brief): Mending {
-  const isHers = (week: number): boolean => days.some((day) => day.edited && day.week === week);
+const hasHerHand = ({ days }: Schedule, week: number): boolean =>
+  days.some((day) => day.edited && day.week === week);
+
+function mendingOf(schedule: Schedule, lineup: Lineup, brief: Brief): Mending {
+  const isHers = (week: number): boolean => hasHerHand(schedule, week);
   const excused = WEEKS.filter((week) => isHers(week) || isHers(week - 1))
     .flatMap((week) => mixFaults(lineup, week, brief))
     .filter(({ kind }) => kind !== 'no_pelvic_floor');
@@ -76,9 +79,25 @@ export function refitted(schedule: Schedule, fitting: Fitting, { levelMoved = fa
 
   const replaced = mapDays(schedule, (day, index) => {
     const workout = lineup[index];
-    return workout && workout.video.id !== day.videoId ? dayWith(day, workout, plan, fitting.fit) : day;
+    if (!workout || workout.video.id === day.videoId) return day;
+    return { plannedVideoId: day.videoId, ...dayWith(day, workout, plan, fitting.fit) };
   });
   return retargeted(replaced, fitting.fit);
+}
+
+/**
+ * Fits her plan anew from the planner's own workouts, so that an answer given and taken back leaves no trace.
+ * A week that she has arranged herself keeps what she arranged it around.
+ */
+export function refittedAfresh(schedule: Schedule, fitting: Fitting): Schedule {
+  if (schedule.plan.status !== 'active') return schedule;
+  const asPlanned = mapDays(schedule, (day) => {
+    const { plannedVideoId = '', ...rest } = day;
+    const video = fitting.catalogue.videoById.get(plannedVideoId);
+    if (!video || day.status !== 'pending' || hasHerHand(schedule, day.week)) return day;
+    return { ...rest, videoId: video.id, baseline: candidateOf(video, fitting.catalogue).baseline };
+  });
+  return refitted(asPlanned, fitting, { levelMoved: paceOf(schedule.plan).levelShift !== 0 });
 }
 
 /** The schedule under a plan whose pace has changed. */

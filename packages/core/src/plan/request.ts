@@ -16,6 +16,8 @@ function weekdaysAgree({ weekdays, daysPerWeek }: Trainee): boolean {
 export const planRequestSchema = traineeSchema
   .extend({
     startDate: calendarDateSchema.refine((date) => date <= LAST_START, 'Too far in the future'),
+    /** How many plans from that date she has already turned down. Each gives the search another seed. */
+    redraws: z.int().positive().optional(),
     videos: z
       .array(z.object({ id: z.string().min(1), level: levelSchema }))
       .min(1)

@@ -1,11 +1,12 @@
-import { localDate, type CalendarDate } from '../calendar/date';
+import { daysBetween, localDate, type CalendarDate } from '../calendar/date';
 import type { WorkoutLog } from '../records/log';
 import { steppedPace, verdictOn } from './adapt';
 import { currentSchedule, weekStart } from './days';
 import { openWeek } from './pace';
 import { PLAN_WEEKS, type Plan, type Schedule } from './plan';
-import { refitted, repaced } from './refit';
+import { refitted, refittedAfresh, repaced } from './refit';
 import type { Fitting } from './rules/brief';
+import { weekAt } from './rules/candidate';
 import { withStatuses } from './statuses';
 import { retired } from './succession';
 
@@ -31,16 +32,31 @@ function withWeekSettled(schedule: Schedule, logs: readonly WorkoutLog[], fittin
   return repaced(ended, plan, fitting);
 }
 
+/** Whether a week that has not ended was settled by a clock that ran ahead. Once she has trained past it, it stands. */
+function isAheadOfHer({ plan }: Schedule, logs: readonly WorkoutLog[], today: CalendarDate): boolean {
+  const reached = weekStart(plan, openWeek(plan));
+  return plan.startDate <= today && today < reached && !logs.some(({ date }) => date >= reached);
+}
+
+function reopened({ plan, days }: Schedule, today: CalendarDate): Schedule {
+  const [first, ...later] = plan.paces;
+  const weeksEnded = weekAt(daysBetween(plan.startDate, today)) - 1;
+  return { plan: { ...plan, status: 'active', paces: [first, ...later.slice(0, weeksEnded)] }, days };
+}
+
 /**
  * Brings a plan up to date: fits it to her, settles each ended week once and in order, and marks missed days.
  * Each week is settled as of its own end, so it makes no difference how often she opens the app.
  */
-export function settled(
+function settled(
   schedule: Schedule,
   logs: readonly WorkoutLog[],
   today: CalendarDate,
   fitting: Fitting,
 ): Schedule {
+  if (isAheadOfHer(schedule, logs, today)) {
+    return refittedAfresh(withStatuses(reopened(schedule, today), logs, today), fitting);
+  }
   if (schedule.plan.status !== 'active') return schedule;
   if (today >= weekStart(schedule.plan, openWeek(schedule.plan) + 1)) {
     return settled(withWeekSettled(schedule, logs, fitting), logs, today, fitting);

@@ -9,9 +9,9 @@ import { repaced } from './refit';
 import type { Fitting } from './rules/brief';
 import { weekAt } from './rules/candidate';
 
-/** A replaced plan keeps the days that had passed, for her streak and her completion rate. */
+/** A replaced plan keeps the days that had passed, and any done before her clock went back, for her streak and her completion rate. */
 export function retired({ plan, days }: Schedule, from: CalendarDate): Schedule {
-  const passed = days.filter(({ date }) => date < from);
+  const passed = days.filter(({ date, status }) => date < from || (date > from && status === 'done'));
   return {
     plan: { ...plan, status: 'replaced' },
     days: passed.map((day) => (day.videoId && day.status === 'pending' ? { ...day, status: 'missed' } : day)),
@@ -52,8 +52,12 @@ export function withNewPlan(
     profileId,
     paces: [carriedPace(previous?.plan, fresh.plan.trainee, fitting)],
   };
+  // Only a clock that ran ahead can have marked days still to come as missed.
+  const givesWay = (each: Schedule): boolean =>
+    each.plan.status === 'active' ||
+    each.days.some(({ date, status }) => date >= plan.startDate && status === 'missed');
   return [
-    ...plans.map((each) => (each.plan.status === 'active' ? retired(each, plan.startDate) : each)),
+    ...plans.map((each) => (givesWay(each) ? retired(each, plan.startDate) : each)),
     repaced(withTodayCarried(fresh, previous), plan, fitting),
   ];
 }

@@ -34,7 +34,7 @@ export function DayPreview({ plan, day }: { plan: Plan; day: PlanDay }): ReactNo
         <Button
           variant="secondary"
           label={log ? 'See your log' : 'See what’s inside'}
-          onPress={() => openDay(day, log?.id)}
+          onPress={() => openDay(day, { log })}
         />
       </Hero>
     </Stack>

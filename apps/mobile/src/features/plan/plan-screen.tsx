@@ -1,6 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { GenerationView } from '@/planning/generation-view';
 import { NoPlanCard } from '@/planning/no-plan-card';
 import { useGeneration } from '@/planning/use-generation';
@@ -13,12 +12,8 @@ import { Screen } from '@/ui/screen';
 import { PlanNotes } from './plan-notes';
 import { PlanWeeks } from './plan-weeks';
 
-/** The question lives in the address, so that other screens can lead straight to it. */
-const askToRegenerate = (): void => router.setParams({ regenerate: '1' });
-const stopAsking = (): void => router.setParams({ regenerate: undefined });
-
 export function PlanScreen(): ReactNode {
-  const { regenerate: isAsking } = useLocalSearchParams<{ regenerate?: string }>();
+  const [isAsking, setIsAsking] = useState(false);
   const profile = useRecords((records) => records.profile);
   const schedule = useSchedule();
   const generation = useGeneration();
@@ -39,8 +34,9 @@ export function PlanScreen(): ReactNode {
   }
 
   const { plan } = schedule;
+  const askToRegenerate = (): void => setIsAsking(true);
   const regenerate = (): void => {
-    stopAsking();
+    setIsAsking(false);
     generation.renew();
   };
   return (
@@ -51,14 +47,14 @@ export function PlanScreen(): ReactNode {
     >
       <PlanNotes plan={plan} profile={profile} onRegenerate={askToRegenerate} />
       <PlanWeeks key={`${plan.id} ${plan.paces.length}`} schedule={schedule} />
-      {isAsking === '1' && (
+      {isAsking && (
         <ConfirmSheet
           title="Replace your plan?"
           message={`I’ll make four new weeks from today${plan.manuallyEdited ? ', without your edits' : ''}. Your logs and your progress stay.`}
           confirmLabel="Regenerate"
           cancelLabel="Keep this plan"
           onConfirm={regenerate}
-          onClose={stopAsking}
+          onClose={() => setIsAsking(false)}
         />
       )}
     </Screen>

@@ -37,7 +37,7 @@ export function WorkoutDayRow({ plan, day, today, onPress, onLongPress }: Props)
           </Text>
         </Inline>
       }
-      onPress={onPress ?? (() => openDay(day, log?.id))}
+      onPress={onPress ?? (() => openDay(day, { log }))}
       onLongPress={onLongPress}
       style={styles.row}
     />

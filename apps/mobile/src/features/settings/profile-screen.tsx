@@ -26,7 +26,7 @@ export function ProfileScreen(): ReactNode {
     else guard.leave();
   }
 
-  if (saved && offersPlan) return <NewPlanOffer profile={saved} />;
+  if (offersPlan) return <NewPlanOffer />;
   return (
     <Screen
       title="Profile"

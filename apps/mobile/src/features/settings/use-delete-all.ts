@@ -3,7 +3,7 @@ import { wipeMedia } from '@/media/wipe';
 import { clearReminders } from '@/reminding/reconcile';
 import { useServices } from '@/services/services';
 import { useRecordStore } from '@/store/use-records';
-import { showToast } from '@/ui/toast';
+import { dismissToast, showToast } from '@/ui/toast';
 
 /** Wipes her records, downloads, token and reminders. It needs no network, and no step waits on another. */
 export function useDeleteAll(): () => void {
@@ -27,6 +27,8 @@ export function useDeleteAll(): () => void {
   }
 
   return () => {
+    // An Undo still on offer would write a record back.
+    dismissToast();
     store.erase();
     void wipeTheRest();
   };

@@ -15,7 +15,7 @@ export function DoneHero({ schedule, day }: { schedule: Schedule; day: PlanDay }
       title={title}
       facts={[length, log && `Effort ${log.effort}`]}
       video={video}
-      link={{ label: `Your log of ${title}`, onPress: () => openDay(day, log?.id) }}
+      link={{ label: `Your log of ${title}`, onPress: () => openDay(day, { log }) }}
       action={<Medallion of={Check} tone="accent" />}
     >
       <NextWorkout schedule={schedule} today={day.date} />

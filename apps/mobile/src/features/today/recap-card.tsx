@@ -33,8 +33,8 @@ export function RecapCard({
 
   const { done, planned, minutes, summary } = recapOf(schedule, logs, fit);
   const words = stoppedAt(schedule, logs, today) ? WORDS.back : WORDS.finished;
-  const earned = levelEarned(schedule.plan, fit);
-  const nextLevel = earned === ownLevel ? undefined : earned;
+  const hasChangedLevel = ownLevel !== schedule.plan.trainee.fitnessLevel;
+  const nextLevel = hasChangedLevel ? undefined : levelEarned(schedule.plan, fit);
 
   return (
     <Surface radius="panel" padding={20} gap={12}>

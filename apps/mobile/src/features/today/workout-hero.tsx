@@ -24,7 +24,7 @@ export function WorkoutHero({ plan, day }: { plan: Plan; day: PlanDay }): ReactN
       title={title}
       facts={[length, video && LEVEL_LABEL[video.level]]}
       video={video}
-      link={{ label: `About ${title}`, onPress: () => openDay(day) }}
+      link={{ label: `About ${title}`, onPress: () => openDay(day, { easier, shorter }) }}
       action={
         <Button
           label="Start"

@@ -9,6 +9,7 @@ import type { Plan } from '../plan';
 import type { PlanRequest } from '../request';
 import type { Candidate } from './candidate';
 import { poolFor, type Needs } from './pool';
+import { welcomesGentle, withoutGentle } from './series';
 
 /** What her phone knows and no planner does. */
 export interface Fitting {
@@ -34,8 +35,11 @@ function briefOf(
 ): Brief {
   const needs = { ...fitting, minutes: Math.min(trainee.minutesPerSession, capsOf(fitting.fit).minutes) };
   const pools: Partial<Record<Level, Candidate[]>> = {};
-  const poolOf = (week: number): Candidate[] =>
-    (pools[levelOf(week)] ??= poolFor(videos, levelOf(week), needs));
+  const poolAt = (level: Level): Candidate[] => {
+    const pool = poolFor(videos, level, needs);
+    return welcomesGentle(trainee, fitting.fit, level) ? pool : withoutGentle(pool);
+  };
+  const poolOf = (week: number): Candidate[] => (pools[levelOf(week)] ??= poolAt(levelOf(week)));
   return { ...needs, trainee, levelOf, poolOf };
 }
 
