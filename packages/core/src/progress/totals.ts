@@ -1,3 +1,4 @@
+import { latestDate } from '../calendar/date';
 import type { Records } from '../records/records';
 
 export interface Totals {
@@ -10,13 +11,15 @@ export interface Totals {
 }
 
 export function totalsOf({ logs, plans }: Pick<Records, 'logs' | 'plans'>): Totals {
-  const outcomes = plans
-    .flatMap(({ days }) => days.map((day) => day.status))
-    .filter((status) => status === 'done' || status === 'missed');
-  const done = outcomes.filter((status) => status === 'done').length;
+  const days = plans.flatMap((schedule) => schedule.days);
+  const done = days.filter(({ status }) => status === 'done');
+  const missed = days.filter(({ status }) => status === 'missed');
+  const due = done.length + missed.length;
+  // By date, since plans from two devices can overlap.
+  const lastMissed = latestDate(missed);
   return {
     workouts: logs.filter((log) => log.completed).length,
-    completionRate: outcomes.length === 0 ? null : done / outcomes.length,
-    streak: outcomes.length - 1 - outcomes.lastIndexOf('missed'),
+    completionRate: due === 0 ? null : done.length / due,
+    streak: done.filter(({ date }) => date >= lastMissed).length,
   };
 }

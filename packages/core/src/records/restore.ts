@@ -1,5 +1,5 @@
-import type { Schedule } from '../plan/plan';
 import type { WorkoutLog } from './log';
+import { mergedPlans } from './merged-plans';
 import type { Records } from './records';
 
 export interface Restored {
@@ -36,27 +36,12 @@ function mergedLogs(here: readonly WorkoutLog[], backup: readonly WorkoutLog[]):
   return union(latestCopies, backup, (log) => log.id);
 }
 
-/** A plan that the other side has left behind keeps its days up to the last one she did, if she did any. */
-function asHistory({ plan, days }: Schedule): Schedule[] {
-  if (plan.status !== 'active') return [{ plan, days }];
-  const lived = days.slice(0, days.map((day) => day.status).lastIndexOf('done') + 1);
-  return lived.length === 0 ? [] : [{ plan: { ...plan, status: 'replaced' }, days: lived }];
-}
-
-function mergedPlans(leader: Records, follower: Records, logs: readonly WorkoutLog[]): Schedule[] {
-  const others = leader.plans.length === 0 ? follower.plans : follower.plans.flatMap(asHistory);
-  const doneDayIds = new Set(logs.filter((log) => log.completed).map((log) => log.planDayId));
-  return union(leader.plans, others, ({ plan }) => plan.id).map(({ plan, days }) => ({
-    plan,
-    days: days.map((day) => (day.videoId && doneDayIds.has(day.id) ? { ...day, status: 'done' } : day)),
-  }));
-}
-
 /** Merges a backup into the records that are here. No log is lost, and a second time changes nothing. */
 export function restore(here: Records, backup: Records): Restored {
   const backupLeads = isBackupAhead(here, backup);
   const [leader, follower] = backupLeads ? [backup, here] : [here, backup];
   const logs = mergedLogs(here.logs, backup.logs);
+  const checkpoint = here.checkpoint ?? leader.checkpoint;
   return {
     backupLeads,
     addedLogs: logs.length - here.logs.length,
@@ -66,9 +51,9 @@ export function restore(here: Records, backup: Records): Restored {
       profile: leader.profile ?? follower.profile,
       // A backup from before her pregnancy must not switch off what she has told us since.
       fit: { ...leader.fit, limits: [...new Set([...leader.fit.limits, ...here.fit.limits])] },
-      checkpoint: here.checkpoint ?? leader.checkpoint,
+      checkpoint: logs.some(({ id }) => id === checkpoint?.id) ? null : checkpoint,
       logs,
-      plans: mergedPlans(leader, follower, logs),
+      plans: mergedPlans(leader.plans, follower.plans, logs),
       favourites: union(here.favourites, backup.favourites, (favourite) => favourite.videoId),
     },
   };
