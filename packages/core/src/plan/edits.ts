@@ -42,7 +42,8 @@ export function editsFor(schedule: Schedule, day: PlanDay, today: CalendarDate):
   return day.date >= today ? [...putBack, 'swap'] : [...putBack];
 }
 
-function holding(day: PlanDay, { videoId, isRest, baseline, removedVideoId }: PlanDay): PlanDay {
+/** The day, with what the other day has on it. */
+export function holding(day: PlanDay, { videoId, isRest, baseline, removedVideoId }: PlanDay): PlanDay {
   return { ...day, videoId, isRest, baseline, removedVideoId };
 }
 

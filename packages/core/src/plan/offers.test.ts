@@ -87,6 +87,21 @@ describe('the next plan', () => {
     expect(her.deleteLog(her.logs[0].id).schedule.days[0].status).toBe('pending');
   });
 
+  test('does not open with the muscles that she worked yesterday', () => {
+    const her = new Diary();
+    her.log(aLogFor(her.schedule.days[0])).wait(1).regenerate();
+    expect(her.videos(1).map(({ category }) => category)).toEqual([
+      'cardio',
+      'strength',
+      'strength',
+      'strength',
+    ]);
+    expect(her.schedule.days.slice(0, 2).map(({ targetReps }) => targetReps !== undefined)).toEqual([
+      false,
+      true,
+    ]);
+  });
+
   test('is suggested when her answers change, and not for a birthday', () => {
     const her = new Diary();
     expect(isOutgrown(planOf(her), { ...her.profile, age: 31 })).toBe(false);

@@ -2,7 +2,8 @@ import { DAYS_IN_WEEK, daysBetween, type CalendarDate } from '../calendar/date';
 import type { Trainee } from '../profile/profile';
 import { levelShiftAt } from './adapt';
 import { blankDay, type Stamp } from './build';
-import { currentSchedule, dayOn } from './days';
+import { currentSchedule } from './days';
+import { withFirstDayJoined } from './first-day';
 import { openWeek, paceOf, tenthsOfWeek } from './pace';
 import { PLAN_WEEKS, TENTHS, type Pace, type Plan, type PlanDay, type Schedule } from './plan';
 import { repaced } from './refit';
@@ -31,14 +32,6 @@ function carriedPace(previous: Plan | undefined, trainee: Trainee, { fit }: Fitt
   };
 }
 
-/** If she has trained today, that day opens the new plan. It keeps its id, so that its log follows it. */
-function withTodayCarried(fresh: Schedule, previous: Schedule | undefined): Schedule {
-  const today = previous?.plan.status === 'active' ? dayOn(previous, fresh.plan.startDate) : undefined;
-  if (today?.status !== 'done') return fresh;
-  const first: PlanDay = { ...today, planId: fresh.plan.id, week: 1, dayIndex: 0, edited: undefined };
-  return { plan: fresh.plan, days: [first, ...fresh.days.slice(1)] };
-}
-
 /** Her plans, with a fresh one fitted to her and in place of any that she was following. */
 export function withNewPlan(
   plans: readonly Schedule[],
@@ -58,7 +51,7 @@ export function withNewPlan(
     each.days.some(({ date, status }) => date >= plan.startDate && status === 'missed');
   return [
     ...plans.map((each) => (givesWay(each) ? retired(each, plan.startDate) : each)),
-    repaced(withTodayCarried(fresh, previous), plan, fitting),
+    repaced(previous ? withFirstDayJoined(fresh, previous, fitting) : fresh, plan, fitting),
   ];
 }
 
