@@ -23,7 +23,7 @@ function usedStorage() {
 
 test('a version 1 store opens with nothing lost', () => {
   const store = open(new Map(Object.entries(storeV1)));
-  expect(store.state.getState()).toMatchObject({ records: backupV1.records, unreadableCount: 0 });
+  expect(store.state.getState()).toMatchObject({ records: backupV1.records, unreadable: [] });
 });
 
 test('after any changes, a fresh launch reads what is in memory', () => {
@@ -87,7 +87,7 @@ describe('an unreadable record', () => {
   test('leaves the rest to open', () => {
     expect(open(damaged()).state.getState()).toMatchObject({
       records: { profile: null, logs: [monday] },
-      unreadableCount: 2,
+      unreadable: ['profile', 'logs/odd'],
     });
   });
 
@@ -102,7 +102,17 @@ describe('an unreadable record', () => {
     const texts = damaged();
     open(texts).setUnreadableAside();
     expect(keptAside(texts)).toHaveLength(2);
-    expect(open(texts).state.getState().unreadableCount).toBe(0);
+    expect(open(texts).state.getState().unreadable).toEqual([]);
+  });
+
+  test('that was her profile is made again from her plan', () => {
+    const texts = new Map(Object.entries(storeV1)).set('profile', '{"id":');
+    const { profile, fit, plans } = backupV1.records;
+    const expected = { profile: { id: profile.id, age: 30, weekdays: [1, 2, 4, 6] }, fit, plans };
+    expect(open(texts).records()).toMatchObject(expected);
+    open(texts).setUnreadableAside();
+    expect(open(texts).records()).toMatchObject(expected);
+    expect(keptAside(texts)).toEqual(['{"id":']);
   });
 
   test('goes with everything else when she deletes her data', () => {
@@ -110,7 +120,7 @@ describe('an unreadable record', () => {
     const store = open(texts);
     store.erase();
     expect(texts.size).toBe(0);
-    expect(store.state.getState()).toMatchObject({ records: NO_RECORDS, unreadableCount: 0 });
+    expect(store.state.getState()).toMatchObject({ records: NO_RECORDS, unreadable: [] });
   });
 });
 
@@ -143,4 +153,19 @@ test('two tabs build on each other’s changes', () => {
   });
   expect(second.records()).toEqual(first.records());
   expect(first.records().profile).toBe(profile);
+});
+
+test('a second tab that hears of each removal keeps nothing once she has deleted her data', () => {
+  const texts = new Map(Object.entries(storeV1).reverse());
+  const other = open(texts);
+  const remove = (key: string) => {
+    texts.delete(key);
+    other.catchUp();
+  };
+  openRecordStore({
+    ...memoryStorage(texts),
+    remove,
+    clear: () => [...texts.keys()].forEach(remove),
+  }).erase();
+  expect(other.records()).toEqual(NO_RECORDS);
 });

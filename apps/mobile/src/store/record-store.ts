@@ -1,4 +1,5 @@
 import { changedEntries, withEntries, type Entries } from '@coach/core/records/entries';
+import { profileBehind } from '@coach/core/records/profile-behind';
 import { NO_RECORDS, type Records } from '@coach/core/records/records';
 import { createStore, type StoreApi } from 'zustand';
 import type { KeyValueStorage } from '@/services/data';
@@ -8,7 +9,8 @@ interface StoreState {
   records: Records;
   /** A newer version of the app wrote her records, so this one neither reads nor writes them. */
   isFromNewerApp: boolean;
-  unreadableCount: number;
+  /** The keys of the records that she should be told could not be read. */
+  unreadable: string[];
   hasFailedSave: boolean;
 }
 
@@ -35,15 +37,18 @@ export function openRecordStore(storage: KeyValueStorage): RecordStore {
   const state = createStore<StoreState>(() => ({
     records: NO_RECORDS,
     isFromNewerApp: false,
-    unreadableCount: 0,
+    unreadable: [],
     hasFailedSave: false,
   }));
   const records = (): Records => state.getState().records;
 
   function takeIn(entries: Entries): void {
     // A lost place in a workout is not worth alarming her about.
-    const unreadableCount = stored.unreadableKeys().filter((key) => key !== 'checkpoint').length;
-    state.setState({ records: withEntries(records(), entries), unreadableCount, hasFailedSave: false });
+    const unreadable = stored.unreadableKeys().filter((key) => key !== 'checkpoint');
+    const taken = withEntries(records(), entries);
+    // Without a profile she would be sent through Onboarding, at the cost of her plan and her fit.
+    const profile = taken.profile ?? (unreadable.includes('profile') ? profileBehind(taken.plans) : null);
+    state.setState({ records: { ...taken, profile }, unreadable, hasFailedSave: false });
   }
 
   function catchUp(): void {
@@ -73,9 +78,13 @@ export function openRecordStore(storage: KeyValueStorage): RecordStore {
     catchUp,
     change: (recipe) => save((current) => changedEntries(current, recipe(current))),
     dismissFailedSave: () => state.setState({ hasFailedSave: false }),
-    setUnreadableAside: () => save(() => new Map(stored.unreadableKeys().map((key) => [key, null]))),
+    setUnreadableAside: () =>
+      save(
+        ({ profile }) =>
+          new Map(stored.unreadableKeys().map((key) => [key, key === 'profile' ? profile : null])),
+      ),
     erase() {
-      storage.clear();
+      stored.erase();
       takeIn(stored.readNews());
     },
   };

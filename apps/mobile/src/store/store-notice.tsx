@@ -10,15 +10,22 @@ const NO_ROOM = 'I couldn’t save that. Free some space on this device, then tr
 const BLOCKED =
   'I couldn’t save that. Allow cookies and site data for this site in your browser, then reload.';
 
+function noticeOf(unreadable: string[]): string | undefined {
+  if (unreadable.length === 0) return undefined;
+  const advice = unreadable.includes('fit')
+    ? 'Please answer “Make it fit” again, in Settings, before your next workout.'
+    : 'Everything else is here.';
+  return `I’ve kept aside ${plural(unreadable.length, 'saved record')} that I couldn’t read. ${advice}`;
+}
+
 /** Tells her of a save that failed, or of records that could not be read. */
 export function StoreNotice(): ReactNode {
   const store = useRecordStore();
   const failure = useServices().storage.isBlocked ? BLOCKED : NO_ROOM;
   const hasFailedSave = useStore(store.state, (state) => state.hasFailedSave);
-  const unreadableCount = useStore(store.state, (state) => state.unreadableCount);
-  if (!hasFailedSave && unreadableCount === 0) return null;
+  const unreadable = useStore(store.state, (state) => noticeOf(state.unreadable));
+  if (!hasFailedSave && !unreadable) return null;
 
-  const unreadable = `I’ve kept aside ${plural(unreadableCount, 'saved record')} that I couldn’t read. Everything else is here.`;
   return (
     <TopBanner>
       <ErrorNote

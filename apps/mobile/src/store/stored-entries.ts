@@ -72,6 +72,12 @@ export class StoredEntries {
     return new Map(writes.map(([key, text]) => [key, this.parse(key, text)]));
   }
 
+  /** The revision goes last, or another tab would keep what went after it, and could write it back. */
+  erase(): void {
+    for (const key of this.storage.keys()) if (key !== REVISION) this.storage.remove(key);
+    this.storage.clear();
+  }
+
   private parse(key: string, text: string | undefined): unknown {
     this.unreadable.delete(key);
     if (text === undefined) return null;
