@@ -123,6 +123,16 @@ describe('swaps', () => {
     ]);
   });
 
+  test('a cool-down with few floor stretches left for her ends standing, and repeats none', () => {
+    const fit = withLimits('knees', 'wrists', 'lower_back', 'low_bone_density');
+    const timeline = cut(catalogue.videoById.get('full-body-b60c') as Workout, catalogue, { fit });
+    const moves = outlineOf(timeline, 'strength')
+      .at(-1)!
+      .moves.map(({ move }) => move);
+    expect(new Set(moves).size).toBe(moves.length);
+    expect(moves.map(({ position }) => position).join(' ')).toMatch(/^supine seated( standing)+$/);
+  });
+
   test('each tap on Easier goes one version down, until there is none', () => {
     const tapped = (...easedMoves: string[]) =>
       mainOf(cutOf(SETS, { reverse_lunge: 60, calf_raise: 30 }, { easedMoves }))[0];

@@ -1,6 +1,7 @@
 import type { Move } from '../catalogue/move';
 import { isMain } from '../workout/blocks';
 import { isOnFloor } from '../workout/posture';
+import { isStillness } from '../workout/thresholds';
 import { herMove, type CutBlock, type CutStep } from './cut-block';
 import type { Repertoire } from './repertoire';
 import { replacementFor, type Place } from './replacement';
@@ -22,6 +23,20 @@ function easedToday(move: Move, place: Place, repertoire: Repertoire): Move {
   return versions[0] && move.level !== 'beginner' ? replacementFor(versions[0], place, repertoire) : move;
 }
 
+/** Whether nothing in the last moves of a workout keeps her on the floor. */
+function mayGetUp(lastMoves: Move[], { obstacles }: Repertoire): boolean {
+  return lastMoves.filter(isOnFloor).every((move) => obstacles.get(move) && !isStillness(move));
+}
+
+/** When the floor stretches that suit her run out, a cool-down ends standing and does not repeat them. */
+function onTheWayUp(original: Move, place: Place, repertoire: Repertoire): Move {
+  const move = replacementFor(original, place, repertoire);
+  const [previous] = place.neighbours;
+  return place.inBlock.has(move) || (previous && !isOnFloor(previous))
+    ? replacementFor(original, { ...place, mustBeOnFloor: false }, repertoire)
+    : move;
+}
+
 const goesUpAndDown = (steps: CutStep[]): boolean => new Set(steps.map(herMove).map(isOnFloor)).size > 1;
 
 /** Eases the moves if she asked for that, and then replaces whatever is ruled out for her. */
@@ -36,10 +51,14 @@ export function withHerMoves(
     const moves = block.steps.map(herMove);
     const inBlock = new Set(moves.filter((move) => !(easier && move.easierId)));
     return block.steps.map((step, index) => {
-      const neighbours = [moves.at(index - 1), moves[(index + 1) % moves.length]];
+      const neighbours = [index - 1, index + 1].map((at) =>
+        block.rounds > 1 ? moves.at(at % moves.length) : moves[at],
+      );
       const place = { block, sec: step.sec, mustBeOnFloor, neighbours, inBlock, inWorkout };
       const eased = easier ? easedToday(step.move, place, repertoire) : step.move;
-      const move = repertoire.obstacles.get(eased) ? replacementFor(eased, place, repertoire) : eased;
+      const replace =
+        block === blocks.at(-1) && mayGetUp(moves.slice(index), repertoire) ? onTheWayUp : replacementFor;
+      const move = repertoire.obstacles.get(eased) ? replace(eased, place, repertoire) : eased;
       moves[index] = move;
       inBlock.add(move);
       return swapped(step, move, repertoire);
@@ -50,7 +69,7 @@ export function withHerMoves(
     if (!easier && !block.steps.some((step) => repertoire.obstacles.get(step.move))) return block;
     let steps = herSteps(block);
     // Where moves cannot be reordered, a circuit is all standing or all floor: never a climb in every round.
-    for (const onFloor of keepsSlots ? [false, true] : []) {
+    for (const onFloor of keepsSlots && isMain(block) ? [false, true] : []) {
       if (goesUpAndDown(steps)) steps = herSteps(block, onFloor);
     }
     for (const step of steps) inWorkout.add(herMove(step));

@@ -4,13 +4,15 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { LiveButton } from '@/account/live-button';
 import { usePlaysOffline } from '@/media/use-plays-offline';
-import { videoRoute } from '@/media/video-routes';
+import { useVideoRoute, videoRoute } from '@/media/video-routes';
 import { useOnline } from '@/services/use-online';
 import { useRecords } from '@/store/use-records';
 import { Button } from '@/ui/button';
 import { Columns } from '@/ui/columns';
+import { Stack } from '@/ui/stack';
 
-export function StartButtons({ video, dayId }: { video: Video; dayId?: string }): ReactNode {
+export function StartButtons({ video }: { video: Video }): ReactNode {
+  const { day, easier, shorter } = useVideoRoute();
   const playsOffline = usePlaysOffline(useRecords((records) => records.fit));
   const isOnline = useOnline();
   return (
@@ -21,7 +23,7 @@ export function StartButtons({ video, dayId }: { video: Video; dayId?: string })
         iconFilled
         disabled={!isOnline && !playsOffline(video)}
         reason="Not saved on this device yet"
-        onPress={() => router.push(videoRoute('/player', video.id, { day: dayId }))}
+        onPress={() => router.push(videoRoute('/player', video.id, { day, easier, shorter }))}
       />
       <Stack justify="center" style={{ flexGrow: 1 }}>
         <LiveButton label="Do live with a friend" videoId={video.id} host />

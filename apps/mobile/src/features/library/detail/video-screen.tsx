@@ -6,7 +6,9 @@ import { equipmentFor } from '@coach/core/workout/equipment';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useCatalogue, useVideo } from '@/media/catalogue';
 import { useVideoRoute } from '@/media/video-routes';
-import { usePlannedDay } from '@/planning/use-planned-day';
+import { OverCapsNote } from '@/planning/caps-note';
+import { LaterDayNote } from '@/planning/later-day-note';
+import { useRoutedCut } from '@/planning/use-routed-cut';
 import { useRecords } from '@/store/use-records';
 import { CATEGORY_LOOK } from '@/ui/category';
 import { useLayout } from '@/ui/layout';
@@ -20,25 +22,24 @@ import { COVER_RATIO, CoverStill } from '../cover-still';
 import { DetailStage, HeartButton } from './detail-stage';
 import { FilmDownload } from './film-download';
 import { FilmNotes, SwapNotes } from './fit-notes';
-import { LaterDayNote } from './later-day-note';
 import { MoveGuide } from './move-guide';
 import { MoveList } from './move-list';
 import { StartButtons } from './start-buttons';
 import { TwoPanes } from './two-panes';
 import { VideoFacts } from './video-facts';
 
-function VideoDetail({ video, dayId }: { video: Video; dayId?: string }): ReactNode {
+function VideoDetail({ video }: { video: Video }): ReactNode {
   const catalogue = useCatalogue();
   const { size } = useLayout();
   const fit = useRecords((records) => records.fit);
-  const planned = usePlannedDay(video.id, dayId);
+  const { day, choices } = useRoutedCut();
   const [shown, setShown] = useState<Move>();
   const timeline = useMemo(
-    () => (isWorkout(video) ? cut(video, catalogue, { fit, targets: planned?.targets }) : undefined),
-    [video, catalogue, fit, planned],
+    () => (isWorkout(video) ? cut(video, catalogue, { ...choices, fit }) : undefined),
+    [video, catalogue, fit, choices],
   );
 
-  const buttons = <StartButtons video={video} dayId={planned?.day.id} />;
+  const buttons = <StartButtons video={video} />;
   const contents = (
     <>
       <VideoFacts
@@ -47,7 +48,8 @@ function VideoDetail({ video, dayId }: { video: Video; dayId?: string }): ReactN
         equipment={timeline ? equipmentFor(timeline.segments.map(({ move }) => move)) : video.equipment}
       />
       {video.description !== '' && <Text color="muted">{video.description}</Text>}
-      {dayId !== undefined && !planned && <LaterDayNote dayId={dayId} />}
+      {day && <LaterDayNote day={day} />}
+      <OverCapsNote video={video} />
       {timeline ? <SwapNotes swaps={timeline.swaps} /> : <FilmNotes video={video} />}
       {timeline ? (
         <MoveList passages={outlineOf(timeline, video.category)} onShow={setShown} />
@@ -95,7 +97,7 @@ function VideoDetail({ video, dayId }: { video: Video; dayId?: string }): ReactN
 }
 
 export function VideoScreen(): ReactNode {
-  const { videoId, day } = useVideoRoute();
+  const { videoId } = useVideoRoute();
   const video = useVideo(videoId);
-  return video ? <VideoDetail key={videoId} video={video} dayId={day} /> : <MissingWorkout />;
+  return video ? <VideoDetail key={videoId} video={video} /> : <MissingWorkout />;
 }
