@@ -37,6 +37,10 @@ test('gives the same plan for the same request, and another from another day', (
   expect(later.days.map(({ videoId }) => videoId)).not.toEqual(plan.days.map(({ videoId }) => videoId));
 });
 
+test('Regenerate gives another plan on the same day', () => {
+  expect(searchPlan({ ...requestFor(), redraws: 1 }, catalogue, stamp).days).not.toEqual(plan.days);
+});
+
 test('never scores below the template, and clearly above it on the whole', () => {
   const gains = fc.sample(anyTrainee, 40).map((trainee) => {
     const request = requestFor(trainee);

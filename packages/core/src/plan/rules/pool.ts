@@ -1,8 +1,9 @@
+import { audiencesOf } from '../../catalogue/audience';
 import type { Catalogue } from '../../catalogue/catalogue';
 import { levelRank, type Level } from '../../catalogue/terms';
 import type { Video } from '../../catalogue/video';
 import { suitabilityOf } from '../../cut/suitability';
-import { missingEquipment, type Fit, type Limit } from '../../profile/fit';
+import { missingEquipment, type Fit } from '../../profile/fit';
 import { capsOf } from '../caps';
 import { candidateOf, type Candidate } from './candidate';
 
@@ -14,18 +15,12 @@ export interface Needs {
 
 export type Misfit = 'too_short' | 'too_long' | 'too_hard' | 'equipment' | 'made_for_others' | 'unsuited';
 
-/** A video with one of these tags is planned only for the women it speaks to. */
-const AUDIENCES: { tag: RegExp; limit: Limit }[] = [
-  { tag: /pregnancy|prenatal/i, limit: 'pregnant' },
-  { tag: /after.birth|postnatal|postpartum/i, limit: 'postpartum' },
-];
-
 /** With this many to choose from, a week need not repeat one. */
 const AMPLE_CHOICE = 3;
 
 function isMadeForOthers(video: Video, { limits }: Fit): boolean {
-  const audiences = AUDIENCES.filter(({ tag }) => video.tags.some((each) => tag.test(each)));
-  return audiences.length > 0 && !audiences.some(({ limit }) => limits.includes(limit));
+  const audiences = audiencesOf(video);
+  return audiences.length > 0 && !audiences.some((limit) => limits.includes(limit));
 }
 
 /** Why the video cannot be planned for her in a week at that level, if it cannot. */

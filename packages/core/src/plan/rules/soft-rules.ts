@@ -23,7 +23,11 @@ const AMPLE_MOVES_A_WORKOUT = 3;
 
 const share = <T>(items: readonly T[], test: (item: T) => boolean): number | null =>
   meanOf(items, (item) => Number(test(item)));
-const distinctVideos = (workouts: Candidate[]): number => new Set(workouts.map(({ video }) => video)).size;
+
+/** A search scores hundreds of plans, and for so few workouts a Set would cost more than it saved. */
+const distinctVideos = (workouts: Candidate[]): number =>
+  workouts.filter(({ video }, index) => workouts.findIndex((other) => other.video === video) === index)
+    .length;
 
 function longestRun<T>(lineup: Lineup<T>, test: (day: T | null) => boolean): number {
   let longest = 0;
@@ -69,9 +73,13 @@ const noRepeatInAWeek: SoftRule = ({ weeks }) =>
 const fewRepeats: SoftRule = ({ workouts }) => Math.min(1, (distinctVideos(workouts) + 1) / workouts.length);
 
 const manyMoves: SoftRule = ({ workouts }) => {
+  const ample = workouts.length * AMPLE_MOVES_A_WORKOUT;
   const moves = new Set<string>();
-  for (const { mainMoveIds } of workouts) for (const id of mainMoveIds) moves.add(id);
-  return Math.min(1, moves.size / (workouts.length * AMPLE_MOVES_A_WORKOUT));
+  for (const { mainMoveIds } of new Set(workouts)) {
+    for (const id of mainMoveIds) moves.add(id);
+    if (moves.size >= ample) return 1;
+  }
+  return moves.size / ample;
 };
 
 /** Upper-body work brings push and pull, and lower-body work knee and hinge. Each is best done twice a week. */
