@@ -13,7 +13,7 @@ import { Note } from '@/ui/note';
 import { Screen } from '@/ui/screen';
 import type { RoomClient } from '../connection/room-client';
 import { useEndSession } from '../connection/use-end-session';
-import { FilmNote } from '../film-note';
+import { FitNotes } from '../fit-notes';
 import { LinkNote } from '../link-note';
 import { RemoveGuestSheet } from '../remove-guest-sheet';
 import type { Seat } from '../session/seat';
@@ -71,7 +71,7 @@ export function Lobby({ seat: { client, sessionId, role, video }, ready }: Props
     >
       <LinkNote client={client} />
       <WorkoutRow video={video} />
-      <FilmNote video={video} />
+      <FitNotes video={video} />
       {!ready && <MovesDownload />}
       {hosting && session && <InviteCard session={session} clock={client.clock} />}
       <People role={role} partner={partner} action={removeButton} />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { formatCountdown } from '@/ui/format';
 import { Note } from '@/ui/note';
-import { FilmNote } from '../film-note';
+import { FitNotes } from '../fit-notes';
 import { LinkNote } from '../link-note';
 import type { Seat } from './seat';
 import { useHasLasted } from './use-has-lasted';
@@ -26,7 +26,7 @@ export function SessionNotes({ seat, onSolo }: Props): ReactNode {
   const offer = useSoloOffer(seat);
   return (
     <>
-      {hasJustBegun && <FilmNote video={seat.video} />}
+      {hasJustBegun && <FitNotes video={seat.video} />}
       <LinkNote client={seat.client} />
       {offer && (
         <Note icon={Unplug} action={{ label: 'Continue solo', onPress: () => onSolo(offer.fromSec) }}>
