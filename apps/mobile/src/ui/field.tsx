@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from './announcement';
 import { Icon, type Glyph } from './icon';
 import { Inline, Stack } from './stack';
 import { Text } from './text';
@@ -37,6 +38,7 @@ export function Field(props: Props): ReactNode {
   } = props;
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  useAnnouncement(error);
   const edge = error ? colors.danger : focused ? colors.brand : colors.outline;
   return (
     <Stack gap={4}>
@@ -63,6 +65,8 @@ export function Field(props: Props): ReactNode {
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          // iOS lifts a multiline field above the keyboard only if it does not scroll by itself.
+          scrollEnabled={!input.multiline}
           placeholderTextColor={colors.muted}
           onFocus={(event) => {
             setFocused(true);

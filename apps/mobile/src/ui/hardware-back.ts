@@ -1,10 +1,18 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's back button while the screen is in front and `onBack` is given. */
+/** While `onBack` is given, Android's back button calls it, and iOS's swipe, which would get round it, is off. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
-  const active = useIsFocused() && onBack !== undefined && Platform.OS === 'android';
+  const navigation = useNavigation();
+  const isTaken = onBack !== undefined;
+  useEffect(() => {
+    if (!isTaken || Platform.OS !== 'ios') return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isTaken]);
+
+  const active = useIsFocused() && isTaken && Platform.OS === 'android';
   const handle = useEffectEvent(() => onBack?.());
   useEffect(() => {
     if (!active) return;

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from './announcement';
 import { Icon, type Glyph } from './icon';
 import { Inline } from './stack';
 import { Text } from './text';
@@ -58,6 +59,7 @@ export function ErrorNote({
   message: string | null | undefined;
   action?: Action;
 }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Note icon={CircleAlert} tone="danger" action={action}>
