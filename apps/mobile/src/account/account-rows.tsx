@@ -11,7 +11,7 @@ import { SignInForm } from './sign-in-form';
 import { useAccount } from './use-account';
 import { useAttempt } from './use-attempt';
 
-export function AccountRows(): ReactNode {
+export function AccountRows({ purpose = 'To train with a friend' }: { purpose?: string }): ReactNode {
   const { account, signOut } = useAccount();
   const [sheet, setSheet] = useState<'sign-in' | 'delete'>();
   const close = (): void => setSheet(undefined);
@@ -23,13 +23,7 @@ export function AccountRows(): ReactNode {
           <Row icon={UserX} title="Delete account" danger onPress={() => setSheet('delete')} />
         </Divided>
       ) : (
-        <Row
-          icon={LogIn}
-          title="Sign in"
-          detail="To train with a friend"
-          chevron
-          onPress={() => setSheet('sign-in')}
-        />
+        <Row icon={LogIn} title="Sign in" detail={purpose} chevron onPress={() => setSheet('sign-in')} />
       )}
       {sheet === 'sign-in' && (
         <Sheet title="Sign in" onClose={close}>

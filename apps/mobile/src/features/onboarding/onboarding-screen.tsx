@@ -17,7 +17,7 @@ import { Button } from '@/ui/button';
 import { useHardwareBack } from '@/ui/hardware-back';
 import { Note } from '@/ui/note';
 import { Screen } from '@/ui/screen';
-import { Stack } from '@/ui/stack';
+import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { StepHero } from './step-hero';
 import { STEPS } from './steps';
@@ -94,7 +94,10 @@ export function OnboardingScreen(): ReactNode {
       {step.name === 'schedule' && <ScheduleFields form={form} />}
       {step.name === 'fit' && <FitFields fit={fit} onChange={setFit} />}
       {index === 0 && !profile && !invite && (
-        <Button variant="quiet" label="Restore from a backup" onPress={() => router.push('/restore')} />
+        <Inline wrap justify="center">
+          <Button variant="quiet" label="Restore from a backup" onPress={() => router.push('/restore')} />
+          <Button variant="quiet" label="Privacy" onPress={() => router.push('/privacy')} />
+        </Inline>
       )}
     </Screen>
   );

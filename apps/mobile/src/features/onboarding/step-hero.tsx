@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -25,6 +26,7 @@ const PICTURE = { min: 110, max: 280 };
 export function StepHero({ step, steps, picture, onBack }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { gutter, height } = useLayout();
+  const isFocused = useIsFocused();
   const room = Math.min(height - insets.top - insets.bottom - FORM_HEIGHT, PICTURE.max);
 
   const bar = (
@@ -42,7 +44,7 @@ export function StepHero({ step, steps, picture, onBack }: Props): ReactNode {
   if (picture === undefined || room < PICTURE.min) return bar;
   return (
     <Stage style={styles.stage}>
-      <StatusBar style="dark" />
+      {isFocused && <StatusBar style="dark" />}
       {bar}
       <Image source={picture} alt="" accessibilityLabel="" contentFit="contain" style={{ height: room }} />
     </Stage>

@@ -24,7 +24,7 @@ export function PrivacyScreen(): ReactNode {
         <TopicSection key={topic.title} {...topic} />
       ))}
       <RowGroup title="Your account">
-        <AccountRows />
+        <AccountRows purpose="To delete your account" />
       </RowGroup>
     </Screen>
   );

@@ -37,7 +37,8 @@ export const TOPICS: Topic[] = [
     paragraphs: [
       'Only this needs an account. The server keeps your e-mail address, and passes it to a mail service only to send your sign-in codes.',
       'A session holds the workout, the names you both chose, your place in it and your tap counts. It is deleted when the host ends it, or after about six hours.',
-      'The server remembers your partners’ names, and when you last met, until one of you removes the other. Your friend sees your chosen name, status, count and reactions. She never sees your e-mail address or your health answers.',
+      'The server remembers your partners’ names, and when you last met, until one of you removes the other.',
+      'Your friend sees which workout you chose, your name, status, count and reactions. She never sees your e-mail address, your health answers or the moves I swapped for you. If a workout’s title could tell her something about your health, I ask you first.',
     ],
   },
   {
@@ -52,7 +53,7 @@ export const TOPICS: Topic[] = [
     title: 'If something goes wrong',
     icon: Bug,
     paragraphs: [
-      'The app may send a crash report to Sentry, a service that collects them. It says what kind of error happened, when, where in the app’s code, and on which version of the app and system. It holds nothing that you entered, and no identifier for you or your device.',
+      'The app may send a crash report to Sentry, a service that collects them. It says what kind of error happened, when, where in the app’s code, and on which version of the app and system. It holds nothing that you entered, and no identifier for you or your device. Sentry does see the internet address that it came from.',
     ],
   },
   {
