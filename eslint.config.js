@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs } from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', '**/*.config.ts'];
+const BROWSER_ONLY = ['window', 'document', 'location', 'navigator', 'localStorage', 'indexedDB', 'crypto'];
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/out', '**/.expo', 'apps/mobile/{ios,android}', 'test-results']),
@@ -46,6 +47,7 @@ export default defineConfig([
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Core has no clock: take the time as an argument.' },
+        { object: 'Intl', message: 'Hermes has only part of Intl, and core must answer alike everywhere.' },
         { object: 'Math', property: 'random', message: 'Core has no random source: take a seed.' },
       ],
       'no-restricted-syntax': [
@@ -71,6 +73,24 @@ export default defineConfig([
         {
           name: 'lucide-react-native',
           message: 'Import each icon from its own file: the index weighs 2 MB.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['apps/mobile/src/**'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_ONLY.map((name) => ({ name, message: 'Phones lack this. Use it in a .web twin.' })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: 'Hermes lacks this.',
         },
       ],
     },

@@ -19,8 +19,10 @@ function check(bundle: string, folder: string): void {
   const sources = sourcesIn(folder);
   const strays = sources.filter((source) => DEV_OR_TEST.test(source));
   if (sources.length === 0) throw new Error(`The ${bundle} bundle has no source map`);
-  if (strays.length > 0) throw new Error(`The ${bundle} bundle holds ${strays.join(', ')}`);
-  console.log(`${bundle}: ${sources.length} of our files, none from dev/ or the tests`);
+  if (strays.length > 0) process.exitCode = 1;
+  console.log(
+    `${bundle}: ${sources.length} of our files. From dev/ or the tests: ${strays.join(', ') || 'none'}`,
+  );
 }
 
 const exported = mkdtempSync(join(tmpdir(), 'coach-bundles-'));

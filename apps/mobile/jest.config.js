@@ -16,7 +16,8 @@ const MODULES = [
 
 function project(platform) {
   const caller = { name: 'metro', bundler: 'jest', platform };
-  const babel = ['babel-jest', { presets: ['babel-preset-expo'], caller }];
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
+  const babel = ['babel-jest', { presets: ['babel-preset-expo'], plugins, caller }];
   return {
     preset: `jest-expo/${platform}`,
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },

@@ -1,9 +1,15 @@
 const { join } = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 /** Also serves the dev entry, which is an Expo project of its own. */
 function configFor(projectRoot) {
-  const config = getDefaultConfig(projectRoot);
+  // Expo's defaults, and an id in each bundle by which a crash report finds its source map.
+  const config = getSentryExpoConfig(projectRoot, {
+    injectReleaseForWeb: false,
+    enableSourceContextInDevelopment: false,
+  });
+  // These are written into the code, and Metro's cache would hand the next build the old ones.
+  config.cacheVersion += [process.env.EXPO_PUBLIC_SERVER_URL, process.env.EXPO_PUBLIC_SENTRY_DSN].join('');
   // The starter catalogue ships inside the app.
   config.watchFolders.push(join(__dirname, '../../media'));
   // Browsers get the QR decoder from our server, not from its maker's CDN.

@@ -9,8 +9,6 @@ import { connectToServer } from './phone-network';
 import { spoken } from './phone-speech';
 import { players } from './phone-video';
 
-jest.mock('expo-notifications', () => jest.requireActual('./phone-notifications').expoNotifications);
-
 const heading = (name: string | RegExp) => screen.getByRole('heading', { name });
 const recordsIn = ({ storage }: Services) => openRecordStore(storage).records();
 

@@ -4,6 +4,12 @@ jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-notifications', () => require('./phone-notifications').expoNotifications);
 
 // These libraries' own JavaScript does load, once something stands in for the native half.
 Object.assign(globalThis.expo.modules, {

@@ -6,7 +6,6 @@ import { runInThisContext } from 'node:vm';
 import * as Sentry from '@sentry/react-native';
 import { Platform } from 'react-native';
 import { crashReporter } from './crash-reporter';
-import { startSentry } from './sentry';
 
 const HERS = {
   name: 'Zuleika',
@@ -46,20 +45,21 @@ async function reportOf(crash: () => void) {
   return { body, header, event, more };
 }
 
-test('without a DSN, Sentry is never started', () => {
+test('without a DSN, Sentry is never started', async () => {
   crashReporter(undefined).report(errorAboutHer());
   crashReporter('').report(errorAboutHer());
+  await import('./sentry');
   expect(Sentry.getClient()).toBeUndefined();
 });
 
 describe('with a DSN', () => {
   const phonesOwnHandler = jest.fn();
-  let reporter: ReturnType<typeof startSentry>;
+  let reporter: ReturnType<typeof crashReporter>;
 
   beforeAll(async () => {
     await once(receiver.listen(0, '127.0.0.1'), 'listening');
     ErrorUtils.setGlobalHandler(phonesOwnHandler);
-    reporter = startSentry(`http://key@127.0.0.1:${(receiver.address() as AddressInfo).port}/1`);
+    reporter = crashReporter(`http://key@127.0.0.1:${(receiver.address() as AddressInfo).port}/1`);
     // All that a library, or a later version of the SDK, might attach.
     Sentry.setUser({ username: HERS.name, email: HERS.email });
     Sentry.setContext('profile', HERS);

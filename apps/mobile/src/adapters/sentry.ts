@@ -20,6 +20,7 @@ export function startSentry(dsn: string): CrashReporter {
     enableNative: false,
     enableNativeNagger: false,
     sendClientReports: false,
+    transportOptions: { fetchOptions: { referrerPolicy: 'no-referrer' } },
     defaultIntegrations: false,
     integrations: [uncaughtErrors, dedupeIntegration()],
     beforeSend: allowedEvent,
