@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AccountProvider } from '@/account/account-provider';
 import { useMediaSync } from '@/media/use-media-sync';
 import { RecordsProvider } from '@/store/records-provider';
 import { useFontsSettled } from '@/ui/fonts';
+import { MotionRoot } from '@/ui/motion';
 import { ToastHost } from '@/ui/toast';
 import { ScreenError } from './error-screen';
 import { Themed } from './themed';
@@ -21,7 +21,7 @@ export function RootLayout(): ReactNode {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView>
+    <MotionRoot>
       <Themed>
         <RecordsProvider>
           <AccountProvider>
@@ -30,6 +30,6 @@ export function RootLayout(): ReactNode {
           <ToastHost />
         </RecordsProvider>
       </Themed>
-    </GestureHandlerRootView>
+    </MotionRoot>
   );
 }
