@@ -69,6 +69,8 @@ test('her requests are the same whether or not she is pregnant with sore knees',
   newContext,
   server,
 }) => {
+  test.slow(true, 'It downloads the library twice');
+
   async function journey(fit: string[]) {
     const page = await (await newContext()).newPage();
     const requests: string[] = [];

@@ -4,7 +4,7 @@ import { createStore, useStore } from 'zustand';
 import { bundledCatalogue } from './bundled-catalogue';
 
 /** "Updated" means that the server has sent or confirmed it since launch. */
-export type CatalogueOrigin = 'bundled' | 'cached' | 'updated';
+type CatalogueOrigin = 'bundled' | 'cached' | 'updated';
 
 interface CatalogueState {
   /** Null while the bundled copy serves. */

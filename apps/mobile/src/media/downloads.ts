@@ -43,7 +43,7 @@ export function orderOf(catalogue: Catalogue): Download[] {
   return order;
 }
 
-export interface DownloadProgress {
+interface DownloadProgress {
   /** In whole hundredths, so that a screen is not redrawn for every file. */
   fraction: number;
   done: boolean;

@@ -37,7 +37,7 @@ const requested = () => media.mock.calls.map(([path]) => path);
 function serveCatalogue(body: string, etag: string) {
   global.fetch = jest.fn((_, { headers }) => {
     const status = headers['If-None-Match'] === etag ? 304 : 200;
-    return Promise.resolve({ status, ok: status === 200, text: () => body, headers: new Map([['ETag', etag]]) });
+    return Promise.resolve({ status, ok: status === 200, text: async () => body, headers: new Map([['ETag', etag]]) });
   });
 }
 
@@ -180,7 +180,7 @@ describe('a film', () => {
       if (last > breaksAt) throw new Error('The network connection was lost.');
       starts.push(start);
       const range = new Map([['Content-Range', `bytes ${start}-${last}/${contents.length}`]]);
-      return { status: 206, headers: range, arrayBuffer: () => contents.subarray(start, last + 1) };
+      return { status: 206, headers: range, arrayBuffer: async () => contents.subarray(start, last + 1) };
     });
     return starts;
   }

@@ -10,6 +10,7 @@ import { useLogForm } from '@/logging/use-log-form';
 import { useLogActions } from '@/planning/log-actions';
 import { useToday } from '@/planning/use-today';
 import { useChangeRecords, useRecords } from '@/store/use-records';
+import { useBrowserGuard } from '@/ui/browser-guard';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { formatMinutes } from '@/ui/format';
 import { useHardwareBack } from '@/ui/hardware-back';
@@ -64,6 +65,7 @@ export function AfterWorkout({ checkpoint, video, durationSec, onResume }: Props
 
   const leave = form.isDirty || isWorthKeeping(checkpoint) ? () => setIsLeaving(true) : discard;
   useHardwareBack(onResume && !form.isDirty ? onResume : leave);
+  useBrowserGuard(form.isDirty, leave);
 
   return (
     <AfterWorkoutLayout

@@ -59,7 +59,7 @@ function bearingsAt(timeline: Timeline, positionSec: number): string[] {
   return [positionSec - segment.startSec < SEEK_SEC ? named(segment) : `${segment.move.name}.`];
 }
 
-export interface Speech {
+interface Speech {
   /** Whatever is still being said is out of date. */
   interrupts: boolean;
   texts: string[];

@@ -1,6 +1,6 @@
 import type { Limit } from '../profile/fit';
 
-export interface StopSigns {
+interface StopSigns {
   title: string;
   signs: string[];
   advice: string;

@@ -6,7 +6,7 @@ import type { ClipIndex } from './clip-index';
 import { writeHeader, type Chunk } from './header';
 
 /** The bytes of a clip's file from `start` up to, but not including, `end`. */
-export interface ClipRange {
+interface ClipRange {
   clip: Clip;
   start: number;
   end: number;

@@ -3,7 +3,7 @@ import type { Checkpoint } from '@coach/core/records/checkpoint';
 import { Redirect, router, useFocusEffect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useVideoRoute } from '@/media/video-routes';
-import { usePlannedDay } from '@/planning/use-planned-day';
+import { useRoutedCut } from '@/planning/use-routed-cut';
 import { AfterWorkout } from '@/playback/after-workout';
 import { newCheckpoint } from '@/playback/checkpoints';
 import { UnfinishedWorkout } from '@/playback/unfinished-workout';
@@ -25,15 +25,9 @@ function Workout({ start, isNew }: { start: Checkpoint; isNew?: boolean }): Reac
 }
 
 function NewWorkout(): ReactNode {
-  const { videoId, day, easier, shorter } = useVideoRoute();
-  const planned = usePlannedDay(videoId, day);
-  const [start] = useState(() =>
-    newCheckpoint({
-      videoId,
-      planDayId: planned?.day.id,
-      cut: { targets: planned?.targets, easier: easier === '1', shorter: shorter === '1' },
-    }),
-  );
+  const { videoId } = useVideoRoute();
+  const { day, choices } = useRoutedCut();
+  const [start] = useState(() => newCheckpoint({ videoId, planDayId: day?.id, cut: choices }));
   return <Workout start={start} isNew />;
 }
 
