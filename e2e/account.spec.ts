@@ -4,6 +4,7 @@ import { readRecords } from './support/records';
 import { expect, test } from './support/test';
 
 const signInRow = (page) => page.getByRole('button', { name: /^Sign in To train/ });
+const linkedAccount = async (page) => (await readRecords(page)).profile.accountId;
 
 test.beforeEach(async ({ page }) => {
   await becomeTrainee(page, 'Hana', { logs: [aLog()] });
@@ -17,7 +18,7 @@ test('she signs in with an address and a code as people type them, and signs out
 }) => {
   const tokens = () =>
     server.database.query(
-      "select 1 from tokens t join accounts a on a.id = account_id where email = 'typed@example.com'",
+      "select a.id from tokens t join accounts a on a.id = account_id where email = 'typed@example.com'",
     );
   await page.getByRole('textbox', { name: 'E-mail address' }).fill(' Typed@Example.com ');
   await press(page, 'Send me a code');
@@ -30,12 +31,13 @@ test('she signs in with an address and a code as people type them, and signs out
   await field.fill(`${code.slice(0, 3)} ${code.slice(3)} `);
   await field.press('Enter');
   await expect(page.getByRole('dialog')).toBeHidden();
-  expect(await tokens()).toHaveLength(1);
+  expect(await tokens()).toEqual([{ id: await linkedAccount(page) }]);
 
   await page.reload();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(signInRow(page)).toBeVisible();
   await expect.poll(tokens).toEqual([]);
+  expect(await linkedAccount(page)).toBeUndefined();
 });
 
 test('"Delete account" removes her from the server and keeps her workouts', async ({ page, server }) => {

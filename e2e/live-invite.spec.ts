@@ -1,24 +1,19 @@
+import { audiencesOf } from '@coach/core/catalogue/audience';
 import { shippedCatalogue } from '@coach/core/test/media';
 import { becomeTrainee, followInvite, inviteCode, openLobby, press, signIn } from './support/live';
+import { test as base, workout } from './support/live-test';
 import { onboard } from './support/onboarding';
-import { expect, test as base } from './support/test';
-
-const [video] = shippedCatalogue().videos;
+import { expect } from './support/test';
 
 const test = base.extend({
-  phoneOf: ({ newContext }, provide) =>
-    provide(async (name) => {
-      const page = await (await newContext()).newPage();
-      await becomeTrainee(page, name);
-      return page;
-    }),
   lobby: async ({ phoneOf, server }, provide) => {
     const host = await phoneOf('Hana');
-    await provide({ host, code: await openLobby(host, server.inbox, video.id) });
+    await provide({ host, code: await openLobby(host, server.inbox, workout.id) });
   },
 });
 
-const expectSeated = (guest) => expect(guest.getByText('Hana', { exact: true })).toBeVisible();
+const expectSeated = (guest) =>
+  expect(guest.getByRole('main').getByText('Host', { exact: true })).toBeVisible();
 
 async function typeCode(guest, code) {
   await guest.getByRole('textbox', { name: 'Invite code' }).fill(code);
@@ -42,7 +37,7 @@ test('acceptance 11: an expired code shows "Invite not valid"', async ({
   await expect(guest.getByText('Invite not valid')).toBeVisible();
 
   await test.step('a new invite works, however it is typed', async () => {
-    await host.goto(`/live/host/${video.id}`);
+    await host.goto(`/live/host#${workout.id}`);
     const fresh = (await inviteCode(host)).toLowerCase();
     await typeCode(guest, ` ${fresh.slice(0, 3)} ${fresh.slice(3)} `);
     await expectSeated(guest);
@@ -57,7 +52,6 @@ test('a link survives onboarding and sign-in, and a third woman finds the sessio
 }) => {
   await expect(host.getByRole('button', { name: 'Start together' })).toBeDisabled();
   await expect(host.getByText('Waiting for your friend to join')).toBeVisible();
-  const lobbyUrl = host.url();
   await host.goto('about:blank');
 
   await page.goto(`/join/${code}`);
@@ -67,8 +61,12 @@ test('a link survives onboarding and sign-in, and a third woman finds the sessio
   await press(page, 'Continue');
   await expectSeated(page);
 
-  await host.goto(lobbyUrl);
-  await expect(host.getByText('<b>Gita</b>')).toBeVisible();
+  await test.step('the host, whose app was closed while she sent the link, is led back', async () => {
+    await host.goto('/');
+    await expect(host.getByText('Your live session is still open')).toBeVisible();
+    await press(host, 'Join');
+    await expect(host.getByText('<b>Gita</b>')).toBeVisible();
+  });
 
   const third = await phoneOf('Third');
   await followInvite(third, server.inbox, code);
@@ -93,8 +91,9 @@ test('a recent partner is invited in the app, until she removes the host', async
   await press(host, 'Back');
   await press(host, 'Cancel session');
   await press(guest, 'Go to Today');
+  await press(guest, 'Train with a friend');
 
-  await host.goto(`/video#${video.id}`);
+  await host.goto(`/video#${workout.id}`);
   await press(host, 'Do live with a friend');
   await press(host, 'Invite Gita');
   await expect(guest.getByText('Hana invited you to train')).toBeVisible();
@@ -142,9 +141,40 @@ test('a guest joins by scanning the QR code, and calls no other host to read it'
   expect(elsewhere).toEqual([]);
 });
 
+test('a session opened in a second tab can be taken back', async ({ lobby: { host, code } }) => {
+  const tab = await host.context().newPage();
+  await tab.goto(host.url());
+  await press(host, 'Continue here');
+  await expect(tab.getByText('You opened this session somewhere else')).toBeVisible();
+  expect(await inviteCode(host)).toBe(code);
+});
+
+test('nobody learns of a pregnancy workout unless she says so', async ({ page, server }) => {
+  const prenatal = shippedCatalogue().videos.find((video) => audiencesOf(video).includes('pregnant'));
+  const sent = [];
+  page.on('request', (request) => sent.push(request.url().split('#')[0], request.postData()));
+  await becomeTrainee(page, 'Hana', { fit: { equipment: [], limits: ['pregnant'] } });
+
+  await page.goto(`/live#${prenatal.id}`);
+  await press(page, 'Invite a friend');
+  await expect(page.getByText(`${prenatal.title} is made for pregnancy`)).toBeVisible();
+  await page.reload();
+  await press(page, 'Host this one instead');
+  await signIn(page, server.inbox);
+  await inviteCode(page);
+  expect(String(sent)).toContain('videoId');
+  expect(String(sent)).not.toMatch(/natal|pregnan/);
+
+  await page.goto(`/video#${prenatal.id}`);
+  await press(page, 'Do live with a friend');
+  await press(page, `Host ${prenatal.title} anyway`);
+  await inviteCode(page);
+  expect(String(sent)).toContain(prenatal.id);
+});
+
 test('offline, the Live buttons say "Needs internet"', async ({ page, context }) => {
   await becomeTrainee(page, 'Hana');
-  await page.goto(`/video#${video.id}`);
+  await page.goto(`/video#${workout.id}`);
   const live = page.getByRole('button', { name: 'Do live with a friend' });
   await expect(live).toBeEnabled();
   await context.setOffline(true);

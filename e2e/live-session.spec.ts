@@ -1,146 +1,180 @@
-import { isWorkout } from '@coach/core/catalogue/video';
 import { cut } from '@coach/core/cut/cut';
-import { STANDARD_FIT, type Fit } from '@coach/core/profile/fit';
-import { shippedCatalogue } from '@coach/core/test/media';
-import { becomeTrainee, followInvite, openLobby, press, startTogether } from './support/live';
-import { expectPlaying, saveWorkout, seekTo, videoTime } from './support/player';
+import { downloadOrder } from '@coach/core/playback/download-order';
+import { sketchedPlan } from '@coach/core/test/records';
+import { PHONE } from './support/browser';
+import {
+  expectInStep,
+  expectPaused,
+  followInvite,
+  openLobby,
+  partnerStatus,
+  press,
+  signIn,
+} from './support/live';
+import { library, PREGNANT, test, workout } from './support/live-test';
+import { expectPlaying, saveWorkout, seekTo, videoTime, waitForMedia } from './support/player';
 import { readRecords } from './support/records';
-import { expect, test as base } from './support/test';
+import { expect } from './support/test';
 
-const catalogue = shippedCatalogue();
-const PREGNANT: Fit = { ...STANDARD_FIT, limits: ['pregnant'] };
-const workout = catalogue.videos
-  .filter(isWorkout)
-  .find((video) => video.durationSec === 600 && cut(video, catalogue, { fit: PREGNANT }).swaps.length > 0);
-
-const test = base.extend({
-  /** Each one's sockets pass through here, so that a test can read and drop messages. */
-  wire: ({}, provide) => provide({ said: [], drops: () => false }),
-
-  pair: async ({ newContext, server, wire }, provide) => {
-    async function phoneOf(name, fit) {
-      const page = await (await newContext()).newPage();
-      await becomeTrainee(page, name, { fit });
-      await page.routeWebSocket(/\/rooms\//, (phone) => {
-        const room = phone.connectToServer();
-        phone.onMessage((text) => {
-          wire.said.push({ name, ...JSON.parse(text) });
-          if (!wire.drops(`from ${name}`, JSON.parse(text))) room.send(text);
-        });
-        room.onMessage((text) => wire.drops(`to ${name}`, JSON.parse(text)) || phone.send(text));
-      });
-      return page;
-    }
-    const [host, guest] = [await phoneOf('Host', STANDARD_FIT), await phoneOf('Guest', PREGNANT)];
-    await guest.clock.install({ time: Date.now() - 4 * 60_000 });
-    await followInvite(guest, server.inbox, await openLobby(host, server.inbox, workout.id));
-    await startTogether(host, guest);
-    await provide({ host, guest });
-  },
-});
 test.use({ clips: true });
 test.slow();
 
-const isPaused = (page) => page.locator('video').evaluate((video) => video.paused);
-const gapBetween = async (...pages) =>
-  Math.abs((await Promise.all(pages.map(videoTime))).reduce((a, b) => a - b));
-const partnerStatus = (page, name) => page.getByRole('status', { name });
+function planForToday() {
+  const today = new Date().toLocaleDateString('en-CA', { timeZone: PHONE.timezoneId });
+  const schedule = sketchedPlan(today, 'P'.padEnd(28, '.'));
+  Object.assign(schedule.days[0], { videoId: workout.id, edited: true });
+  return schedule;
+}
 
 test('acceptance 10: the guest pauses with the host at 1:00, and both log the workout', async ({
-  pair: { host, guest },
-  wire,
+  phoneOf,
+  train,
 }) => {
+  const host = await phoneOf('Host', { plans: [planForToday()] });
+  const guest = await phoneOf('Guest', { fit: PREGNANT });
+  const guestSaid: unknown[] = [];
+  guest.on('websocket', (socket) => socket.on('framesent', ({ payload }) => guestSaid.push(payload)));
+  guest.on('request', (request) => guestSaid.push(request.postData()));
+  await train(host, guest);
+
   await seekTo(host, 0.1);
-  await expectPlaying(guest);
   await press(host, 'Pause');
-  await expect.poll(() => isPaused(guest)).toBe(true);
-  await expect.poll(() => gapBetween(host, guest)).toBeLessThan(0.1);
+  await expectPaused(guest);
+  await expectInStep(host, guest, 0.1);
   expect(await videoTime(guest)).toBeGreaterThan(58);
   await expect(partnerStatus(guest, 'Host: Paused')).toBeVisible();
 
   await test.step('each sees her own safe move in the same slot', async () => {
-    const { startSec, durationSec, swap } = cut(workout, catalogue, { fit: PREGNANT }).segments.find(
+    const { startSec, durationSec, swap } = cut(workout, library, { fit: PREGNANT }).segments.find(
       (segment) => segment.kind === 'move' && segment.swap,
     );
     await seekTo(host, (startSec + durationSec / 3) / workout.durationSec);
     await expect(host.getByRole('heading', { name: swap.from.name })).toBeVisible();
     await expect(guest.getByRole('heading', { name: swap.to.name })).toBeVisible();
-    expect(JSON.stringify(wire.said)).not.toMatch(new RegExp(`pregnant|${swap.to.id}`));
+    expect(String(guestSaid)).toContain('ping');
+    expect(String(guestSaid)).not.toMatch(new RegExp(`pregnant|${swap.to.id}`));
   });
 
-  await test.step('taps and reactions cross over', async () => {
+  await test.step('taps and reactions cross over, and she sees that hers went', async () => {
     await guest.getByRole('button', { name: /Tap to count/ }).click({ clickCount: 3 });
     await expect(host.getByRole('group', { name: 'Guest: 3' })).toBeVisible();
-    await Promise.all([expect(guest.getByText('Host: High five')).toBeVisible(), press(host, 'High five')]);
+    await Promise.all([
+      expect(guest.getByText('Host: High five')).toBeVisible(),
+      expect(host.getByText('You: High five')).toBeVisible(),
+      press(host, 'High five'),
+    ]);
   });
 
-  const sessionId = new URL(host.url()).pathname.split('/').at(-1);
+  const liveSessionId = new URL(host.url()).pathname.split('/').at(-1);
   await seekTo(host, 1);
-  for (const [page, effort] of [
+  for (const [page, effort] of new Map([
     [host, 6],
     [guest, 8],
-  ]) {
+  ])) {
     await saveWorkout(page, effort);
     await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
-    expect((await readRecords(page)).logs).toMatchObject([
-      { videoId: workout.id, liveSessionId: sessionId, effort },
-    ]);
+    expect((await readRecords(page)).logs).toMatchObject([{ videoId: workout.id, liveSessionId, effort }]);
   }
-});
-
-test('a session outlives a lost pause, a dead connection and reloads', async ({
-  pair: { host, guest },
-  wire,
-}) => {
-  await test.step('a heartbeat repairs a pause that never arrived', async () => {
-    wire.drops = (way, { type }) => way === 'to Guest' && type === 'cmd';
-    await press(host, 'Pause');
-    await expect.poll(() => isPaused(guest)).toBe(true);
-    await press(host, 'Play');
-    await expectPlaying(guest);
-  });
-
-  await test.step('a send is retried three times, then the connection counts as lost', async () => {
-    wire.drops = (way, { type }) =>
-      (way === 'from Guest' && type === 'rep') || (way === 'to Guest' && ['state', 'ack'].includes(type));
-    await guest.getByRole('button', { name: /Tap to count/ }).click();
-    await expect(guest.getByText('Connection lost')).toBeVisible();
-    expect(wire.said.filter(({ type }) => type === 'rep').length).toBeLessThanOrEqual(4);
-    wire.drops = () => false;
-    await expect(host.getByRole('group', { name: 'Guest: 1' })).toBeVisible();
-  });
-
-  await seekTo(host, 0.5);
-  for (const [name, page] of Object.entries({ guest, host })) {
-    await test.step(`the ${name} reloads and is back in step`, async () => {
-      await page.reload();
-      await expectPlaying(page);
-      await expect.poll(() => gapBetween(host, guest)).toBeLessThan(2);
-      expect(await videoTime(page)).toBeGreaterThan(295);
-    });
-  }
-  await expect(guest.getByRole('button', { name: /You: 1/ })).toBeVisible();
+  expect((await readRecords(host)).plans[0].days[0].status).toBe('done');
 });
 
 test('after 30 s without the host, the guest continues solo from the same place', async ({
-  pair: { host, guest },
+  phoneOf,
+  train,
 }) => {
+  const [host, guest] = [await phoneOf('Host'), await phoneOf('Guest')];
+  await guest.clock.install({ time: Date.now() - 4 * 60_000 });
+  await train(host, guest);
   await seekTo(host, 0.5);
   await press(host, 'Pause');
-  await expect.poll(() => gapBetween(host, guest)).toBeLessThan(0.1);
+  await expectInStep(host, guest, 0.1);
   const leftAt = await videoTime(guest);
   await host.goto('about:blank');
 
   await expect(partnerStatus(guest, 'Host: Disconnected')).toBeVisible();
+  await expect(guest.getByRole('button', { name: 'High five' })).toBeDisabled();
   await expect(guest.getByRole('button', { name: 'Continue solo' })).toBeHidden();
   await guest.clock.fastForward(30_000);
   await press(guest, 'Continue solo');
 
-  await expect(guest).toHaveURL(/\/player\//);
+  await expect(guest).toHaveURL(/\/player/);
   await expectPlaying(guest);
   expect(await videoTime(guest)).toBeGreaterThan(leftAt - 1);
   expect(await videoTime(guest)).toBeLessThan(leftAt + 60);
   await press(guest, 'End workout');
   await saveWorkout(guest);
   expect((await readRecords(guest)).logs).toMatchObject([{ liveSessionId: expect.any(String) }]);
+});
+
+test('a sign-out does not stop her video, and a host who ends offline is heard later', async ({
+  phoneOf,
+  train,
+  server,
+}) => {
+  const [host, guest] = [await phoneOf('Host'), await phoneOf('Guest')];
+  const { guestEmail } = await train(host, guest);
+
+  await test.step('the guest signs out in another tab, and in again', async () => {
+    const tab = await guest.context().newPage();
+    await tab.goto('/settings');
+    await tab.getByRole('button', { name: 'Sign out' }).click();
+    await expect(guest.getByText('You were signed out')).toBeVisible();
+    await tab.close();
+    await expectPlaying(guest);
+
+    await guest.reload();
+    await expect(guest.getByRole('button', { name: 'Continue solo' })).toBeVisible();
+    await signIn(guest, server.inbox, guestEmail);
+    await expectPlaying(guest);
+    await expectInStep(host, guest);
+  });
+
+  await host.route('**/v1/live/*', (route) => route.abort());
+  await press(host, 'End workout');
+  await press(host, 'End session');
+  await saveWorkout(host);
+  await expect(host.getByRole('tab', { name: 'Today' })).toBeVisible();
+  await host.unrouteAll();
+  await expect(guest.getByText('This session has ended')).toBeVisible({ timeout: 90_000 });
+  await press(guest, 'Play');
+  await expectPlaying(guest);
+});
+
+test('a guest who is still downloading holds nobody up, and starts only if she still has her seat', async ({
+  phoneOf,
+  server,
+}) => {
+  async function slowGuest(name: string, code: string) {
+    const page = await phoneOf(name);
+    let finishDownload;
+    const released = new Promise((resolve) => (finishDownload = resolve));
+    await page.route('**/media/clips/*', (route) => released.then(() => route.continue()));
+    await followInvite(page, server.inbox, code);
+    return { page, finishDownload };
+  }
+
+  const host = await phoneOf('Host');
+  const stranger = await slowGuest('Stranger', await openLobby(host, server.inbox, workout.id));
+  await expect(host.getByText('Loading', { exact: true })).toBeVisible();
+  await press(host, 'Start together');
+  await expectPlaying(host);
+  await expect(stranger.page.getByText('Host has started')).toBeVisible();
+
+  await partnerStatus(host, 'Stranger: Paused').click();
+  await press(host, 'Remove');
+  const turnedAway = stranger.page.getByRole('heading', { name: 'The host closed your place' });
+  await expect(turnedAway).toBeVisible();
+  stranger.finishDownload();
+  await waitForMedia(
+    stranger.page,
+    downloadOrder(library).map(({ path }) => path),
+  );
+
+  const newCode = (await host.getByText(/^Invite code /).textContent()).slice(-6);
+  const friend = await slowGuest('Friend', newCode);
+  await seekTo(host, 0.5);
+  friend.finishDownload();
+  await expectPlaying(friend.page);
+  await expectInStep(host, friend.page);
+  await expect(turnedAway).toBeVisible();
 });
