@@ -45,8 +45,8 @@ function likenessOf(move: Move, original: Move, { style }: Block): number {
     (item) => move.equipment.includes(item) && !original.equipment.includes(item),
   );
   const merits: [holds: boolean, points: number][] = [
-    [isOnFloor(move) === isOnFloor(original), style === 'sets' ? 4 : 30],
-    [move.focus === original.focus, style === 'sets' ? 20 : 4],
+    [isOnFloor(move) === isOnFloor(original), style === 'sets' ? 4 : 55],
+    [move.focus === original.focus, style === 'sets' ? 45 : 4],
     [move.pattern === original.pattern, 8],
     [hasTwoSides(move) === hasTwoSides(original), 5],
     [move.category === original.category, 3],
@@ -82,7 +82,7 @@ function drawbackOf({ move, onFloor }: Candidate, place: Place): number {
   return (
     (onFloor === (place.mustBeOnFloor ?? onFloor) ? 0 : 100) +
     (isRushed ? 15 : 0) +
-    (place.neighbours.includes(move) ? 8 : 0) +
+    (place.neighbours.includes(move) ? 20 : 0) +
     (place.inBlock.has(move) ? 8 : 0) +
     (place.inWorkout.has(move) ? 5 : 0)
   );
