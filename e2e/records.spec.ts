@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { aLog, aProfile } from '@coach/core/test/records';
 import type { Page } from '@playwright/test';
 import storeV1 from '../packages/core/test/fixtures/store-v1.json' with { type: 'json' };
+import { onboard } from './support/onboarding';
 import { readRecords, readStorage, seedRecords, seedStorage } from './support/records';
 import { expect, test } from './support/test';
 
@@ -32,6 +33,13 @@ function fillStorage(page: Page): Promise<void> {
       }
     }
   });
+}
+
+/** `page.goBack` would wait for a navigation that may never come. */
+async function pressBrowserBack(page: Page): Promise<void> {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
 }
 
 test('back up, delete all and restore brings every record back, and a bad file changes nothing', async ({
@@ -87,6 +95,43 @@ test('a failed write is shown with her answer still on screen, and saves once th
   expect((await readRecords(page)).logs).toMatchObject([{ notes: 'Felt strong' }]);
 });
 
+test('a browser that blocks site data is not taken to have saved her answers', async ({ page }) => {
+  await page.addInitScript(() => {
+    Object.defineProperty(window, 'localStorage', {
+      get() {
+        throw new DOMException('Access is denied for this document.', 'SecurityError');
+      },
+    });
+  });
+  await onboard(page);
+
+  await expect(page.getByRole('alert')).toContainText('I couldn’t save that. Allow cookies and site data');
+  await expect(page.getByRole('button', { name: 'Generate my plan' })).toBeVisible();
+});
+
+test('the browser’s Back and a reload ask before they drop her edits', async ({ page }) => {
+  await seedRecords(page, { profile: aProfile(), logs: [log] });
+  await page.goto('/progress');
+  await page.getByRole('button', { name: log.title }).click();
+  const notes = page.getByRole('textbox', { name: 'Notes' });
+  await notes.pressSequentially('Strong');
+
+  await pressBrowserBack(page);
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page).toHaveURL(`/log/${log.id}`);
+
+  const declining = page.waitForEvent('dialog').then((question) => question.dismiss());
+  await page.evaluate(() => location.reload());
+  await declining;
+  await expect(notes).toHaveValue('Strong');
+
+  await pressBrowserBack(page);
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page).toHaveURL('/progress');
+  await expect(notes).toBeHidden();
+  expect((await readRecords(page)).logs).toEqual([log]);
+});
+
 test('a damaged record is kept aside and the rest opens', async ({ page }) => {
   const damaged = '{"id":"cut-short","videoId":';
   await seedRecords(page, { profile: aProfile(), logs: [log] });
@@ -108,7 +153,10 @@ test('records from a newer app are left untouched', async ({ page }) => {
   expect(await readStorage(page)).toEqual(newer);
 });
 
-test('two tabs see and keep each other’s changes', async ({ page, context }) => {
+test('two tabs keep each other’s changes, and both forget her when she deletes her data', async ({
+  page,
+  context,
+}) => {
   await seedRecords(page, { profile: aProfile() });
   await page.goto('/settings');
   const other = await context.newPage();
@@ -120,4 +168,9 @@ test('two tabs see and keep each other’s changes', async ({ page, context }) =
   await page.getByRole('switch', { name: 'Remind me' }).click();
   await expect(other.getByRole('switch', { name: 'Remind me' })).toBeChecked();
   expect((await readRecords(other)).preferences).toMatchObject({ units: 'lb', remindersOn: true });
+
+  await page.getByRole('button', { name: 'Delete all my data' }).click();
+  await page.getByRole('button', { name: 'Delete everything' }).click();
+  await expect(other.getByRole('textbox', { name: 'Age' })).toHaveValue('');
+  expect(await readStorage(other)).toEqual({});
 });

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
 import { goBack } from './back-button';
+import { useBrowserGuard } from './browser-guard';
 import { ConfirmSheet } from './confirm-sheet';
 
 interface LeaveGuard {
@@ -11,14 +12,15 @@ interface LeaveGuard {
   leave: (go?: () => void) => void;
 }
 
-/** Asks before Back, a swipe or Android's button throws away what she has entered. */
+/** Asks before Back, a swipe, Android's button or a reload throws away what she has entered. */
 export function useLeaveGuard(isDirty: boolean): LeaveGuard {
   const navigation = useNavigation();
   const isSaved = useRef(false);
-  const [held, setHeld] = useState<NavigationAction>();
-  usePreventRemove(isDirty, ({ data }) =>
-    isSaved.current ? navigation.dispatch(data.action) : setHeld(data.action),
-  );
+  const [held, setHeld] = useState<{ carryOn: () => void }>();
+
+  const ask = (carryOn: () => void): void => (isSaved.current ? carryOn() : setHeld({ carryOn }));
+  usePreventRemove(isDirty, ({ data }) => ask(() => navigation.dispatch(data.action)));
+  useBrowserGuard(isDirty, ask);
 
   return {
     question: held && (
@@ -30,7 +32,7 @@ export function useLeaveGuard(isDirty: boolean): LeaveGuard {
         danger
         onConfirm={() => {
           setHeld(undefined);
-          navigation.dispatch(held);
+          held.carryOn();
         }}
         onClose={() => setHeld(undefined)}
       />
