@@ -79,3 +79,16 @@ test('the charts show an empty week as zero, and a long history is drawn a few r
   await page.getByRole('button', { name: 'Week by week' }).click();
   await expect(page.getByRole('dialog')).toContainText('Week of 4 JanNo workouts0 minutes');
 });
+
+test('she can scroll back to her very first workout', async ({ page }) => {
+  const logs = Array.from({ length: 250 }, (_, days) => aLog({ date: addDays(TODAY, -days) }));
+  const first = aLog({ date: '2025-06-01', title: 'First Steps' });
+  await seedRecords(page, { profile: aProfile(), logs: [...logs, first] });
+  await page.goto('/progress');
+  await page.getByRole('img', { name: 'Minutes per week' }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(page.getByRole('button', { name: first.title })).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

@@ -11,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { HISTORY_ROW_HEIGHT, HistoryRow } from './history-row';
 import { NoProgress } from './no-progress';
 import { Overview } from './overview';
+import { usePages } from './use-pages';
 import { useSpan } from './use-span';
 
 /** Roughly. Without it the list would first draw a screenful of rows that the charts then push out of view. */
@@ -23,6 +24,7 @@ export function ProgressScreen(): ReactNode {
   const { size } = useLayout();
   const today = useToday();
   const span = useSpan(logs, today);
+  const history = usePages(logs);
   const add = (
     <IconButton icon={Plus} label="Add an earlier workout" onPress={() => router.push('/log/new')} />
   );
@@ -37,7 +39,9 @@ export function ProgressScreen(): ReactNode {
   return (
     <Screen title="Progress" label={span.title} action={add} scroll={false}>
       <LegendList
-        data={logs}
+        data={history.shown}
+        onEndReached={history.showMore}
+        onEndReachedThreshold={4}
         extraData={today}
         keyExtractor={idOf}
         estimatedItemSize={HISTORY_ROW_HEIGHT}
