@@ -49,7 +49,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
     <ConfirmSheet
       danger
       title="Delete your account?"
-      message="This removes your e-mail address, live sessions and recent partners from the server. Your plan and workouts stay on this phone."
+      message="This removes your e-mail address, live sessions and recent partners from the server. Your plan and workouts stay on this device."
       confirmLabel="Delete account"
       busy={deleting.busy}
       error={deleting.failure && `${deleting.failure}. Your account was not deleted.`}

@@ -28,7 +28,7 @@ export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }): ReactNo
     <Stack gap={16}>
       <Text color="muted">
         You need an account only to train with a friend. I’ll e-mail you a code, so there’s no password. Your
-        plan and your health answers stay on this phone.
+        plan and your health answers stay on this device.
       </Text>
       <Field
         label="E-mail address"

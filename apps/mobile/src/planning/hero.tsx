@@ -30,7 +30,7 @@ interface Props {
 
 /** A day at its largest: the coach on her stage, over what matters now. */
 export function Hero({ label, title, facts, video, picture, link, action, children }: Props): ReactNode {
-  const { size } = useLayout();
+  const { size, fontScale } = useLayout();
   return (
     <View style={styles.hero}>
       <Stage>
@@ -45,7 +45,7 @@ export function Hero({ label, title, facts, video, picture, link, action, childr
       </Stage>
       <Surface tone="deep" radius="none" gap={12}>
         <Inline wrap gap={12}>
-          <Stack style={styles.titles}>
+          <Stack style={[styles.titles, { flexBasis: 160 * fontScale }]}>
             <Text variant="title" level={2}>
               {title}
             </Text>
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   still: { height: 224, marginTop: -28 },
   tallStill: { height: 340 },
   link: { position: 'absolute', inset: 4, borderRadius: RADIUS.panel },
-  titles: { flexGrow: 100, flexShrink: 1, flexBasis: 160 },
+  titles: { flexGrow: 100, flexShrink: 1 },
   action: { flexGrow: 1 },
 });

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/ui/icon-button';
 import { useLayout } from '@/ui/layout';
 import { Medallion } from '@/ui/medallion';
-import { PageTitle } from '@/ui/page-title';
+import { Page } from '@/ui/page';
 import { Stack } from '@/ui/stack';
 import { Surface } from '@/ui/surface';
 import { Text } from '@/ui/text';
@@ -47,38 +47,38 @@ export function AfterWorkoutLayout({
   );
 
   return (
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
+    <Page
+      title="How did it go?"
       style={[styles.fill, { backgroundColor: colors.deep, paddingTop: insets.top }]}
     >
-      <PageTitle title="How did it go?" />
       <StatusBar style="light" />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        bounces={false}
-        contentContainerStyle={[styles.tall, size !== 'phone' && styles.column]}
-      >
-        <Surface tone="deep" padding={24} gap={8} style={[styles.hero, size === 'phone' && styles.tall]}>
-          {onResume && (
-            <IconButton icon={ArrowLeft} label="Back to workout" onPress={onResume} style={styles.back} />
-          )}
-          <IconButton icon={X} label="Leave without saving" onPress={onLeave} style={styles.leave} />
-          <Medallion of={Check} tone="accent" size={56} />
-          <Text variant="display" level={1} centered>
-            {heading}
-          </Text>
-          <Text color="muted" centered>
-            {summary}
-          </Text>
-        </Surface>
-        <View style={[size === 'phone' ? styles.sheet : styles.dialog, { backgroundColor: colors.card }]}>
-          <View style={styles.form}>{children}</View>
-          {!isPinned && foot}
-        </View>
-      </ScrollView>
-      {isPinned && <View style={{ backgroundColor: colors.card }}>{foot}</View>}
-    </KeyboardAvoidingView>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          bounces={false}
+          contentContainerStyle={[styles.tall, size !== 'phone' && styles.column]}
+        >
+          <Surface tone="deep" padding={24} gap={8} style={[styles.hero, size === 'phone' && styles.tall]}>
+            {onResume && (
+              <IconButton icon={ArrowLeft} label="Back to workout" onPress={onResume} style={styles.back} />
+            )}
+            <IconButton icon={X} label="Leave without saving" onPress={onLeave} style={styles.leave} />
+            <Medallion of={Check} tone="accent" size={56} />
+            <Text variant="display" level={1} centered>
+              {heading}
+            </Text>
+            <Text color="muted" centered>
+              {summary}
+            </Text>
+          </Surface>
+          <View style={[size === 'phone' ? styles.sheet : styles.dialog, { backgroundColor: colors.card }]}>
+            <View style={styles.form}>{children}</View>
+            {!isPinned && foot}
+          </View>
+        </ScrollView>
+        {isPinned && <View style={{ backgroundColor: colors.card }}>{foot}</View>}
+      </KeyboardAvoidingView>
+    </Page>
   );
 }
 

@@ -1,5 +1,4 @@
 import { clamp } from '@coach/core/numbers';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/ui/layout';
 
@@ -25,8 +24,7 @@ const TIMER = { width: 340, height: 144 };
 const OTHER_HEIGHT = { landscape: 256, upright: 470 };
 
 export function usePanelSize(): PanelSize {
-  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
-  const { landscape, size } = useLayout();
+  const { width: windowWidth, height: windowHeight, fontScale, landscape, size } = useLayout();
   const insets = useSafeAreaInsets();
 
   const [typeScale, padding] = size === 'laptop' ? [1.5, 40] : [1, 20];

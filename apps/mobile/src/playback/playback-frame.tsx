@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { useServices } from '@/services/services';
 import { useHardwareBack } from '@/ui/hardware-back';
 import { useLayout } from '@/ui/layout';
-import { PageTitle } from '@/ui/page-title';
+import { Page } from '@/ui/page';
 import { useShortcuts } from './shortcuts';
 import type { Playback } from './use-playback';
 import { useSpokenCues } from './use-spoken-cues';
@@ -26,11 +26,10 @@ export function PlaybackFrame({ playback, onClose, statusBar, children, ...view 
   useShortcuts({ Escape: onClose });
 
   return (
-    <View role="main" onAccessibilityEscape={onClose} {...view}>
+    <Page title={playback.video.title} onAccessibilityEscape={onClose} {...view}>
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <PageTitle title={playback.video.title} />
       <StatusBar style={statusBar} hidden={landscape} />
       {children}
-    </View>
+    </Page>
   );
 }

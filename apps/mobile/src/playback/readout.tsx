@@ -51,7 +51,7 @@ export function Readout({ playback, compact }: Props): ReactNode {
         variant="move"
         level={1}
         aria-live="polite"
-        maxFontSizeMultiplier={1.4}
+
         shrink={toFit(title.length * NAME_WIDTH_PER_LETTER)}
         style={fullLine('move')}
       >

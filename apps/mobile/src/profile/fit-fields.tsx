@@ -47,7 +47,7 @@ export function FitFields({ fit, onChange }: { fit: Fit; onChange: (fit: Fit) =>
         <Inline gap={8}>
           <Icon glyph={Lock} size={16} color="brand" />
           <Text variant="label" color="brand" grow>
-            Optional, and kept on this phone
+            Optional, and kept on this device
           </Text>
         </Inline>
         <Inline wrap gap={8}>

@@ -1,6 +1,8 @@
 import { DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
+import { useBrowserTextZoom } from '@/ui/browser-text-size';
+import { TextZoomContext } from '@/ui/text-zoom';
 import { SchemeContext, useSystemScheme, type Scheme } from '@/ui/theme';
 import { PALETTES } from '@/ui/tokens';
 
@@ -14,14 +16,17 @@ function navigationTheme(scheme: Scheme): Theme {
   };
 }
 
-/** Follows the device's light or dark setting. */
+/** Follows the device's settings for light or dark, and for the size of text. */
 export function Themed({ children }: { children: ReactNode }): ReactNode {
   const scheme = useSystemScheme();
+  const textZoom = useBrowserTextZoom();
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
   return (
     <SchemeContext value={scheme}>
       <StatusBar />
-      <ThemeProvider value={theme}>{children}</ThemeProvider>
+      <TextZoomContext value={textZoom}>
+        <ThemeProvider value={theme}>{children}</ThemeProvider>
+      </TextZoomContext>
     </SchemeContext>
   );
 }

@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useLayout } from './layout';
 import { Inline } from './stack';
 import type { Space } from './tokens';
 
@@ -12,7 +13,7 @@ interface Props {
 
 /** Children in equal columns. */
 export function Columns({ children, min = 150, gap = 8 }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const column = { flexGrow: 1, flexShrink: 1, flexBasis: min * fontScale, maxWidth: '100%' } as const;
   return (
     <Inline wrap gap={gap} align="stretch">

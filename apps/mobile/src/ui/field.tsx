@@ -1,9 +1,10 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from './announcement';
 import { Icon, type Glyph } from './icon';
 import { Inline, Stack } from './stack';
 import { Text } from './text';
+import { TextZoomContext, zoomed } from './text-zoom';
 import { useColors } from './theme';
 import { RADIUS, TYPE } from './tokens';
 
@@ -37,6 +38,7 @@ export function Field(props: Props): ReactNode {
     ...input
   } = props;
   const colors = useColors();
+  const zoom = use(TextZoomContext);
   const [focused, setFocused] = useState(false);
   useAnnouncement(error);
   const edge = error ? colors.danger : focused ? colors.brand : colors.outline;
@@ -76,7 +78,7 @@ export function Field(props: Props): ReactNode {
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: colors.ink }, style]}
+          style={zoomed([styles.input, { color: colors.ink }, style], zoom)}
           {...input}
         />
         {unit !== undefined && <Text color="muted">{unit}</Text>}

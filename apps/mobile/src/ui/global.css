@@ -4,6 +4,11 @@
   outline-offset: 2px;
 }
 
+/* A whole screen takes the focus only to say where Tab starts. */
+main:focus-visible {
+  outline: none;
+}
+
 /* A Field draws the ring round its whole box. */
 input:focus-visible,
 textarea:focus-visible {

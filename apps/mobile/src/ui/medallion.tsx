@@ -22,7 +22,7 @@ export function Medallion({ of, tone = 'brand', size = 48 }: Props): ReactNode {
       style={[styles.medallion, { width: size, height: size, backgroundColor: useColors()[tint] }]}
     >
       {typeof of === 'string' ? (
-        <Text variant="strong" color={ink} allowFontScaling={false}>
+        <Text variant="strong" color={ink} maxFontSizeMultiplier={1}>
           {[...of][0]?.toUpperCase()}
         </Text>
       ) : (

@@ -1,5 +1,6 @@
 import { use, useState, type ReactNode } from 'react';
 import type { MomentPickerProps } from './moment-picker-props';
+import { TextZoomContext } from './text-zoom';
 import { SchemeContext, useColors } from './theme';
 import { RADIUS, TOUCH_TARGET, TYPE } from './tokens';
 
@@ -24,6 +25,7 @@ export function MomentPicker({ label, mode, value, latest, onChange }: MomentPic
       onBlur={() => setIsHalfTyped(false)}
       style={{
         boxSizing: 'border-box',
+        maxWidth: '100%',
         minHeight: mode === 'date' ? FIELD_HEIGHT : TOUCH_TARGET,
         paddingInline: 12,
         border: `1px solid ${colors.outline}`,
@@ -32,7 +34,7 @@ export function MomentPicker({ label, mode, value, latest, onChange }: MomentPic
         color: colors.ink,
         colorScheme: use(SchemeContext),
         fontFamily: TYPE.body.fontFamily,
-        fontSize: TYPE.body.fontSize,
+        fontSize: Number(TYPE.body.fontSize) * use(TextZoomContext),
       }}
     />
   );

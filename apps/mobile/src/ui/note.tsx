@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from './announcement';
 import { Icon, type Glyph } from './icon';
+import { useLayout } from './layout';
 import { Inline } from './stack';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -22,8 +23,12 @@ interface Props {
   tone?: 'soft' | 'bare' | 'danger';
 }
 
+/** With less, at normal text size, the action takes a line of its own. */
+const LEAST_MESSAGE_WIDTH = 190;
+
 export function Note({ icon, children, action, tone = 'soft' }: Props): ReactNode {
   const colors = useColors();
+  const flexBasis = LEAST_MESSAGE_WIDTH * useLayout().fontScale;
   const accent = tone === 'danger' ? 'danger' : 'brand';
   return (
     <Inline
@@ -34,7 +39,7 @@ export function Note({ icon, children, action, tone = 'soft' }: Props): ReactNod
         tone !== 'bare' && [styles.grounded, { backgroundColor: colors[`${accent}Soft`] }],
       ]}
     >
-      <Inline gap={8} style={[styles.message, tone !== 'bare' && styles.padded]}>
+      <Inline gap={8} style={[styles.message, { flexBasis }, tone !== 'bare' && styles.padded]}>
         <Icon glyph={icon} size={18} color={accent} />
         <Text variant={tone === 'bare' ? 'body' : 'label'} color={tone === 'soft' ? 'ink' : accent} grow>
           {children}
@@ -71,7 +76,7 @@ export function ErrorNote({
 const styles = StyleSheet.create({
   note: { columnGap: 12, justifyContent: 'flex-end' },
   grounded: { paddingHorizontal: 12, borderRadius: RADIUS.field },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  message: { flexGrow: 1, flexShrink: 1 },
   padded: { paddingVertical: 12 },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

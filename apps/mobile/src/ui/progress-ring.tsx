@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
+import { useLayout } from './layout';
 import { useColors } from './theme';
 
 const SIZE = 76;
@@ -20,7 +21,7 @@ interface Props {
 
 export function ProgressRing({ label, value, segments, children }: Props): ReactNode {
   const colors = useColors();
-  const size = SIZE * Math.max(1, useWindowDimensions().fontScale);
+  const size = SIZE * Math.max(1, useLayout().fontScale);
   const count = Math.max(1, segments);
   return (
     <View

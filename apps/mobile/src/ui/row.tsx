@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { useLayout } from './layout';
 import { Inline, Stack } from './stack';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -33,16 +34,19 @@ export function Row({
   ...touch
 }: RowProps): ReactNode {
   const ink = danger ? 'danger' : touch.disabled ? 'muted' : 'ink';
+  const { largeText } = useLayout();
+  const isValueBeneath = largeText && typeof value === 'string';
   const content = (
     <>
-      {icon ? <Icon glyph={icon} color={ink} /> : leading}
+      {!largeText && (icon ? <Icon glyph={icon} color={ink} /> : leading)}
       <Stack grow gap={2}>
         <Text variant="strong" color={ink}>
           {title}
         </Text>
         <Aside>{detail}</Aside>
+        {isValueBeneath && <Aside>{value}</Aside>}
       </Stack>
-      {value !== undefined && (
+      {value !== undefined && !isValueBeneath && (
         <View style={styles.value}>
           <Aside variant="body">{value}</Aside>
         </View>

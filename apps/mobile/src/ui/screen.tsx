@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from './layout';
-import { PageTitle } from './page-title';
+import { Page } from './page';
 import { ScreenHeader, type HeaderProps } from './screen-header';
 import { useColors } from './theme';
 import { WIDTH, type Space } from './tokens';
@@ -20,9 +20,6 @@ interface Props extends HeaderProps {
   gap?: Space;
 }
 
-/** Below this height a pinned footer would leave too little of the body in view. */
-const SHORT_WINDOW = 480;
-
 export function Screen({
   children,
   hero,
@@ -34,10 +31,10 @@ export function Screen({
 }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { gutter, height, size } = useLayout();
+  const { gutter, short, size } = useLayout();
   const column = [styles.column, { maxWidth: (narrow ? WIDTH.column : WIDTH.content) + 2 * gutter }];
   const bottom = Math.max(insets.bottom, 16);
-  const pinned = !scroll || height >= SHORT_WINDOW;
+  const pinned = !scroll || !short;
 
   const foot = footer !== undefined && (
     <View style={[column, styles.footer, { paddingHorizontal: gutter, paddingBottom: bottom }]}>
@@ -60,28 +57,28 @@ export function Screen({
   );
 
   return (
-    <KeyboardAvoidingView
-      role="main"
-      behavior="padding"
+    <Page
+      title={header.title}
       style={[
         styles.fill,
         { backgroundColor: colors.canvas, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <PageTitle title={header.title} />
-      {scroll ? (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tall}>
-          {body}
-          {!pinned && foot}
-        </ScrollView>
-      ) : (
-        body
-      )}
-      {pinned && foot}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {scroll ? (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tall}>
+            {body}
+            {!pinned && foot}
+          </ScrollView>
+        ) : (
+          body
+        )}
+        {pinned && foot}
+      </KeyboardAvoidingView>
       {hero === undefined && (
         <View style={[styles.statusBar, { height: insets.top, backgroundColor: colors.canvas }]} />
       )}
-    </KeyboardAvoidingView>
+    </Page>
   );
 }
 

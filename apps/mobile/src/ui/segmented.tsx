@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { useLayout } from './layout';
 import { Inline } from './stack';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -33,7 +34,7 @@ const LARGE_TEXT = 1.3;
 export function Segmented<Value extends string | number | boolean>(props: Props<Value>): ReactNode {
   const { label, options, value, onChange, kind = 'radio', columns, variant = 'strong' } = props;
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const perRow = Math.ceil((columns ?? options.length) / (fontScale > LARGE_TEXT ? 2 : 1));
   // Just too wide for one more on the row; growing then shares out what is left.
   const flexBasis = `${100 / (perRow + 1)}%` as const;

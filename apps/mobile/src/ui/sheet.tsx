@@ -16,7 +16,7 @@ interface Props {
   leading?: ReactNode;
   onClose: () => void;
   children?: ReactNode;
-  /** Stays in view under the scrolling content. */
+  /** Stays in view under the scrolling content, where there is the height for it. */
   footer?: ReactNode;
 }
 
@@ -24,7 +24,8 @@ interface Props {
 export function Sheet({ title, subtitle, leading, onClose, children, footer }: Props): ReactNode {
   const colors = useColors('page');
   const insets = useSafeAreaInsets();
-  const centred = useLayout().size !== 'phone';
+  const { size, short, largeText } = useLayout();
+  const centred = size !== 'phone';
   return (
     <Modal
       transparent
@@ -59,7 +60,7 @@ export function Sheet({ title, subtitle, leading, onClose, children, footer }: P
           >
             {!centred && <View style={[styles.handle, { backgroundColor: colors.outline }]} />}
             <Inline gap={12} style={styles.header}>
-              {leading}
+              {!largeText && leading}
               <Stack grow>
                 <Text variant="title" level={2}>
                   {title}
@@ -78,8 +79,9 @@ export function Sheet({ title, subtitle, leading, onClose, children, footer }: P
               contentContainerStyle={styles.content}
             >
               {children}
+              {short && footer}
             </ScrollView>
-            {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+            {!short && footer !== undefined && <View style={styles.footer}>{footer}</View>}
           </View>
         </KeyboardAvoidingView>
       </GroundContext>

@@ -13,9 +13,10 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 export function Touchable({ role = 'button', style, onPress, ...rest }: TouchableProps): ReactNode {
   const { brand } = useColors();
 
-  // In a browser Space presses only buttons, though people expect it of checkboxes, radios and tabs.
+  // react-native-web leaves out Enter on a link with no address, and Space on checkboxes, radios and tabs.
+  const missingKey = role === 'link' ? 'Enter' : ' ';
   const onKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== ' ' || rest.disabled) return;
+    if (event.key !== missingKey || rest.disabled) return;
     event.preventDefault();
     onPress?.();
   };

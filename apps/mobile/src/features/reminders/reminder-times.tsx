@@ -1,10 +1,11 @@
 import { shortWeekdayName, weekdayName } from '@coach/core/calendar/format';
 import type { Reminder } from '@coach/core/records/reminder';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { clockTime } from '@/reminding/clock-time';
 import { useReminderSettings } from '@/reminding/use-reminder-settings';
 import { Button } from '@/ui/button';
+import { useLayout } from '@/ui/layout';
 import { MomentPicker } from '@/ui/moment-picker';
 import { RowGroup } from '@/ui/row-group';
 import { Inline } from '@/ui/stack';
@@ -50,7 +51,7 @@ interface DayProps {
 }
 
 function DayRow({ reminder, onChange }: DayProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useLayout();
   const cramped = width / fontScale < FULL_NAMES_WIDTH;
   const day = weekdayName(reminder.weekday);
   return (

@@ -1,12 +1,13 @@
 import type { Video } from '@coach/core/catalogue/video';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { VideoStill } from '@/media/stills';
 import { factsLine } from '@/planning/day-look';
 import { CATEGORY_LOOK } from '@/ui/category';
 import { formatMinutes } from '@/ui/format';
 import { Icon } from '@/ui/icon';
 import { LEVEL_LABEL } from '@/ui/labels';
+import { useLayout } from '@/ui/layout';
 import { Inline, Stack } from '@/ui/stack';
 import { Stage } from '@/ui/stage';
 import { Text } from '@/ui/text';
@@ -27,7 +28,7 @@ interface Props {
 
 export const WorkoutCard = memo(function WorkoutCard({ video, sideways }: Props): ReactNode {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const { label, icon, tint, ink } = CATEGORY_LOOK[video.category];
   const facts = [formatMinutes(video.durationSec), LEVEL_LABEL[video.level]];
   return (

@@ -2,7 +2,7 @@ import type { Video } from '@coach/core/catalogue/video';
 import { clamp } from '@coach/core/numbers';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useLayout } from '@/ui/layout';
 import { WIDTH } from '@/ui/tokens';
 import { WorkoutCard } from './workout-card';
@@ -15,8 +15,7 @@ const HALF_GAP = 6;
 const idOf = (video: Video): string => video.id;
 
 function useColumns(): number {
-  const { size, width, gutter } = useLayout();
-  const { fontScale } = useWindowDimensions();
+  const { size, width, gutter, fontScale } = useLayout();
   const room = Math.min(width - 2 * gutter - (size === 'laptop' ? WIDTH.rail : 0), WIDTH.content);
   return clamp(Math.floor(room / (NARROWEST_COLUMN * fontScale)), 1, MOST_COLUMNS[size]);
 }

@@ -47,7 +47,7 @@ export function InviteCard({ session, clock }: { session: LiveSession; clock: Se
             padding={0}
             style={[styles.tile, index === code.length / 2 && styles.secondHalf]}
           >
-            <Text variant="move" allowFontScaling={false}>
+            <Text variant="move" maxFontSizeMultiplier={1}>
               {character}
             </Text>
           </Surface>

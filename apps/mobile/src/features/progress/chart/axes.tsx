@@ -1,7 +1,8 @@
 import { weekLabels } from '@coach/core/progress/axes';
 import type { Week } from '@coach/core/progress/weeks';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import type { Plot } from './plot';
@@ -25,7 +26,7 @@ export function Grid({ plot, ticks }: TickProps): ReactNode {
 }
 
 export function ValueAxis({ plot, ticks }: TickProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   return (
     <View style={{ width: LABEL.valueWidth * fontScale }}>
       {ticks.map((tick) => (
@@ -43,7 +44,7 @@ export function ValueAxis({ plot, ticks }: TickProps): ReactNode {
 }
 
 export function WeekAxis({ plot, weeks }: { plot: Plot; weeks: Week[] }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const width = LABEL.weekWidth * fontScale;
   const starts = weeks.map(({ start }) => start);
   return (
