@@ -1,5 +1,6 @@
 import { stillPath, type Move } from '@coach/core/catalogue/move';
 import { isWorkout, type Video } from '@coach/core/catalogue/video';
+import type { Swap } from '@coach/core/cut/timeline';
 import { thumbnailOf } from '@coach/core/playback/download-order';
 import { Image, type ImageStyle } from 'expo-image';
 import type { ReactNode } from 'react';
@@ -33,11 +34,24 @@ export function MoveStill({ move, ...framing }: Framing & { move: Move }): React
   return <Picture path={stillPath(move.still)} {...framing} />;
 }
 
-/** Shows nothing for a video that has been withdrawn. */
-export function VideoStill({ video, ...framing }: Framing & { video: Video | undefined }): ReactNode {
+/** These leave the top and bottom of a square still empty, so they can fill a wide frame. */
+const LOW_POSITIONS: Move['position'][] = ['plank', 'quadruped', 'prone', 'supine', 'side_lying'];
+
+/** The widest frame for a VideoStill. Any wider, and a side plank would lose its raised hand. */
+export const COVER_RATIO = 1.25;
+
+export interface Cover {
+  /** Missing once the video has been withdrawn. */
+  video: Video | undefined;
+  /** Given her swaps, the picture is of the move that she will do. */
+  swaps?: Swap[];
+}
+
+export function VideoStill({ video, swaps = [], ...framing }: Framing & Cover): ReactNode {
   const { moveById } = useCatalogue();
   if (!video) return null;
   if (!isWorkout(video)) return <Picture path={thumbnailOf(video).path} {...framing} fit="cover" />;
   const cover = moveById.get(video.coverMoveId ?? '');
-  return cover && <MoveStill move={cover} {...framing} />;
+  const move = swaps.find((swap) => swap.from === cover)?.to ?? cover;
+  return move && <MoveStill move={move} fit={LOW_POSITIONS.includes(move.position) ? 'cover' : 'contain'} {...framing} />;
 }

@@ -1,12 +1,11 @@
-import type { Video } from '@coach/core/catalogue/video';
 import type { ReactNode } from 'react';
 import { Stage } from '@/ui/stage';
-import { VideoStill } from './stills';
+import { VideoStill, type Cover } from './stills';
 
-export function VideoThumbnail({ video, size = 56 }: { video: Video | undefined; size?: 44 | 56 | 64 }): ReactNode {
+export function VideoThumbnail({ size = 56, ...cover }: Cover & { size?: 44 | 56 | 64 }): ReactNode {
   return (
     <Stage size={size}>
-      <VideoStill video={video} />
+      <VideoStill {...cover} />
     </Stage>
   );
 }

@@ -1,7 +1,8 @@
-import type { Video } from '@coach/core/catalogue/video';
+import { isWorkout, type Video } from '@coach/core/catalogue/video';
+import type { Swap } from '@coach/core/cut/timeline';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { VideoStill } from '@/media/stills';
+import { COVER_RATIO, VideoStill } from '@/media/stills';
 import { CategoryBadge } from '@/ui/badge';
 import { useLayout } from '@/ui/layout';
 import { Inline, Stack } from '@/ui/stack';
@@ -19,6 +20,7 @@ interface Props {
   /** Joined into the line under the title. */
   facts: (string | undefined)[];
   video?: Video;
+  swaps?: Swap[];
   /** Stands on the stage when there is no video. */
   picture?: ReactNode;
   /** What pressing the stage does. */
@@ -29,8 +31,19 @@ interface Props {
 }
 
 /** A day at its largest: the coach on her stage, over what matters now. */
-export function Hero({ label, title, facts, video, picture, link, action, children }: Props): ReactNode {
+export function Hero({
+  label,
+  title,
+  facts,
+  video,
+  swaps,
+  picture,
+  link,
+  action,
+  children,
+}: Props): ReactNode {
   const { size, fontScale } = useLayout();
+  const isFilm = video !== undefined && !isWorkout(video);
   return (
     <View style={styles.hero}>
       <Stage>
@@ -38,8 +51,8 @@ export function Hero({ label, title, facts, video, picture, link, action, childr
           <Text variant="label">{label}</Text>
           {video && <CategoryBadge category={video.category} />}
         </Inline>
-        <View style={[styles.still, size === 'laptop' && styles.tallStill]}>
-          {picture ?? <VideoStill video={video} />}
+        <View style={[styles.still, !isFilm && styles.coach, size === 'laptop' && styles.tallStill]}>
+          {picture ?? <VideoStill video={video} swaps={swaps} />}
         </View>
         {link && <Touchable role="link" aria-label={link.label} onPress={link.onPress} style={styles.link} />}
       </Stage>
@@ -66,6 +79,7 @@ const styles = StyleSheet.create({
   labels: { zIndex: 1, paddingHorizontal: 16, paddingTop: 16, pointerEvents: 'none' },
   // A still has room to spare above the coach, which the labels share.
   still: { height: 224, marginTop: -28 },
+  coach: { alignSelf: 'center', maxWidth: '100%', aspectRatio: COVER_RATIO },
   tallStill: { height: 340 },
   link: { position: 'absolute', inset: 4, borderRadius: RADIUS.panel },
   titles: { flexGrow: 100, flexShrink: 1 },

@@ -1,6 +1,6 @@
 import { clamp, sumOf } from '@coach/core/numbers';
 import { chapterLengths } from '@coach/core/playback/chapters';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { formatCountdown } from '@/ui/format';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -13,7 +13,9 @@ interface Props {
   onSeek?: (positionSec: number) => void;
 }
 
-const SCREEN_READER_STEP_SEC = 30;
+/** For a screen reader or a keyboard. Left and Right go by whole moves, from anywhere on the screen. */
+const STEP_SEC = 30;
+const KEY_STEPS: Partial<Record<string, number>> = { ArrowUp: STEP_SEC, ArrowDown: -STEP_SEC };
 
 /** The whole workout, a piece for each round. A tap or a drag seeks when she lets go. */
 export function SeekBar({ playback, onSeek }: Props): ReactNode {
@@ -32,12 +34,17 @@ export function SeekBar({ playback, onSeek }: Props): ReactNode {
     return Math.round(clamp(share, 0, 1) * durationSec);
   }
 
+  function onKeyDown({ key }: KeyboardEvent): void {
+    const stepSec = KEY_STEPS[key];
+    if (stepSec) onSeek?.(positionSec + stepSec);
+  }
+
   const slider: ViewProps | undefined = onSeek && {
     role: 'slider',
     tabIndex: 0,
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
     onAccessibilityAction: ({ nativeEvent }) =>
-      onSeek(positionSec + SCREEN_READER_STEP_SEC * (nativeEvent.actionName === 'increment' ? 1 : -1)),
+      onSeek(positionSec + STEP_SEC * (nativeEvent.actionName === 'increment' ? 1 : -1)),
     onLayout: ({ nativeEvent }) => (frame.current.width = nativeEvent.layout.width),
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
@@ -63,7 +70,7 @@ export function SeekBar({ playback, onSeek }: Props): ReactNode {
       aria-valuenow={positionSec}
       aria-valuetext={`${formatCountdown(positionSec)} of ${formatCountdown(durationSec)}`}
       style={[styles.target, { outlineColor: useColors().brand }]}
-      {...slider}
+      {...{ ...slider, onKeyDown }}
     >
       <View style={styles.chapters}>
         {chapters.map((lengthSec, index) => (

@@ -26,7 +26,7 @@ interface Props {
 /** The menu and its two pickers share one sheet, because iOS cannot present a second while the first closes. */
 export function DaySheet({ schedule, day, today, firstStep, onEdit, onClose }: Props): ReactNode {
   const [step, setStep] = useState(firstStep);
-  const { title, video, length } = useDayWorkout(schedule.plan, day);
+  const { title, video, length, swaps } = useDayWorkout(schedule.plan, day);
   const titles = {
     menu: day.videoId ? title : lookOf(day, today).label,
     swap: day.videoId ? 'Swap workout' : 'Add a workout',
@@ -46,7 +46,7 @@ export function DaySheet({ schedule, day, today, firstStep, onEdit, onClose }: P
           ? [longDate(day.date), length, targetsLabel(day)]
           : [longDate(day.date), video?.title],
       )}
-      leading={video && <VideoThumbnail video={video} size={56} />}
+      leading={video && <VideoThumbnail video={video} swaps={swaps} size={56} />}
       onClose={onClose}
     >
       {step === 'menu' && (

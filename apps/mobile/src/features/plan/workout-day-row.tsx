@@ -22,13 +22,13 @@ interface Props {
 }
 
 export function WorkoutDayRow({ plan, day, today, onPress, onLongPress }: Props): ReactNode {
-  const { title, video, length, log } = useDayWorkout(plan, day);
+  const { title, video, length, swaps, log } = useDayWorkout(plan, day);
   const look = lookOf(day, today);
   return (
     <Row
       title={title}
       aria-label={factsLine([title, longDate(day.date), look.label, length])}
-      leading={<VideoThumbnail video={video} size={64} />}
+      leading={<VideoThumbnail video={video} swaps={swaps} size={64} />}
       detail={
         <Inline wrap style={styles.detail}>
           <Badge {...look} />

@@ -16,7 +16,7 @@ import { LEVEL_LABEL } from '@/ui/labels';
 export function WorkoutHero({ plan, day }: { plan: Plan; day: PlanDay }): ReactNode {
   const [easier, setEasier] = useState(false);
   const [shorter, setShorter] = useState(false);
-  const { title, video, length } = useDayWorkout(plan, day, { easier, shorter });
+  const { title, video, length, swaps } = useDayWorkout(plan, day, { easier, shorter });
 
   return (
     <Hero
@@ -24,6 +24,7 @@ export function WorkoutHero({ plan, day }: { plan: Plan; day: PlanDay }): ReactN
       title={title}
       facts={[length, video && LEVEL_LABEL[video.level]]}
       video={video}
+      swaps={swaps}
       link={{ label: `About ${title}`, onPress: () => openDay(day, { easier, shorter }) }}
       action={
         <Button

@@ -8,13 +8,13 @@ import { Row } from '@/ui/row';
 
 /** Another day's workout, leading to its page. */
 export function WorkoutRow({ plan, day, when }: { plan: Plan; day: PlanDay; when: string }): ReactNode {
-  const { title, video, length } = useDayWorkout(plan, day);
+  const { title, video, length, swaps } = useDayWorkout(plan, day);
   return (
     <Row
       chevron
       title={title}
       detail={factsLine([when, length])}
-      leading={<VideoThumbnail video={video} size={44} />}
+      leading={<VideoThumbnail video={video} swaps={swaps} size={44} />}
       onPress={() => openDay(day)}
     />
   );

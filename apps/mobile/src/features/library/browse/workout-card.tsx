@@ -1,7 +1,7 @@
 import type { Video } from '@coach/core/catalogue/video';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { VideoStill } from '@/media/stills';
+import { COVER_RATIO, VideoStill } from '@/media/stills';
 import { factsLine } from '@/planning/day-look';
 import { CATEGORY_LOOK } from '@/ui/category';
 import { formatMinutes } from '@/ui/format';
@@ -14,7 +14,6 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { COVER_RATIO, CoverStill } from '../cover-still';
 import { openVideo } from '../open-video';
 
 /** The category, two lines of title and the facts: cards side by side are equally tall. */
@@ -39,7 +38,7 @@ export const WorkoutCard = memo(function WorkoutCard({ video, sideways }: Props)
       style={[styles.card, sideways && styles.sideways, { backgroundColor: colors[tint] }]}
     >
       <Stage style={sideways ? styles.stillBeside : styles.stillAbove}>
-        {sideways ? <VideoStill video={video} /> : <CoverStill video={video} />}
+        {sideways ? <VideoStill video={video} fit="contain" /> : <VideoStill video={video} />}
       </Stage>
       <Stack
         gap={2}

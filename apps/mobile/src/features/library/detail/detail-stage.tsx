@@ -4,13 +4,13 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COVER_RATIO, VideoStill } from '@/media/stills';
 import { BackButton } from '@/ui/back-button';
 import { CategoryBadge } from '@/ui/badge';
 import { IconButton } from '@/ui/icon-button';
 import { Inline } from '@/ui/stack';
 import { Stage } from '@/ui/stage';
 import { GroundContext } from '@/ui/theme';
-import { COVER_RATIO, CoverStill } from '../cover-still';
 import { useFavourite } from '../favourites/use-favourite';
 
 export function HeartButton({ video }: { video: Video }): ReactNode {
@@ -26,7 +26,7 @@ export function DetailStage({ video, swaps }: { video: Video; swaps?: Swap[] }):
     <View>
       <Stage style={{ paddingTop: top }}>
         <View style={[styles.picture, video.script && styles.coach]}>
-          <CoverStill video={video} swaps={swaps} />
+          <VideoStill video={video} swaps={swaps} />
         </View>
       </Stage>
       <GroundContext value="stage">

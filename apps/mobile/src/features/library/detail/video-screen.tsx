@@ -5,6 +5,7 @@ import { outlineOf } from '@coach/core/cut/outline';
 import { equipmentFor } from '@coach/core/workout/equipment';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useCatalogue, useVideo } from '@/media/catalogue';
+import { COVER_RATIO, VideoStill } from '@/media/stills';
 import { useVideoRoute } from '@/media/video-routes';
 import { OverCapsNote } from '@/planning/caps-note';
 import { LaterDayNote } from '@/planning/later-day-note';
@@ -18,7 +19,6 @@ import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { Stage } from '@/ui/stage';
 import { Text } from '@/ui/text';
-import { COVER_RATIO, CoverStill } from '../cover-still';
 import { DetailStage, HeartButton } from './detail-stage';
 import { FilmDownload } from './film-download';
 import { FilmNotes, SwapNotes } from './fit-notes';
@@ -66,7 +66,7 @@ function VideoDetail({ video }: { video: Video }): ReactNode {
       </Section>
     ) : (
       <Stage radius="panel" style={{ aspectRatio: COVER_RATIO }}>
-        <CoverStill video={video} swaps={timeline?.swaps} />
+        <VideoStill video={video} swaps={timeline?.swaps} />
       </Stage>
     );
     return (
