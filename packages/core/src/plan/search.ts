@@ -4,7 +4,7 @@ import { buildSchedule, type Stamp } from './build';
 import { WEEKS, type Schedule } from './plan';
 import { traineeOf, type PlanRequest } from './request';
 import { plannersBrief, type Brief } from './rules/brief';
-import { sameKind, weekAt, withWorkout, type Lineup } from './rules/candidate';
+import { sameKind, weekAt, withWorkout, type Candidate, type Lineup } from './rules/candidate';
 import { scoreOf } from './rules/soft-rules';
 import { weekFaults } from './rules/week-faults';
 import { templateLineup } from './template';

@@ -10,29 +10,27 @@ import { Screen } from '@/ui/screen';
 import { Surface } from '@/ui/surface';
 import { Text } from '@/ui/text';
 import { WorkoutRow } from '../workout-row';
-import { InviteBanner } from './invite-banner';
+import { OpenInvite } from './invite-banner';
 import { PartnerList } from './partner-list';
 
 /** Host a session, or join one. */
 export function FriendScreen(): ReactNode {
   return (
-    <>
-      <Screen narrow back gap={16} title="Train with a friend">
-        <Text color="muted">
-          The same workout at the same time, wherever you both are. Each of you sees the moves that suit her,
-          and your health answers stay private.
-        </Text>
-        <HostCard />
-        <OnlineButton
-          variant="secondary"
-          icon={Ticket}
-          label="I have a code"
-          onPress={() => router.push('/join')}
-        />
-        <PartnerList />
-      </Screen>
-      <InviteBanner />
-    </>
+    <Screen narrow back gap={16} title="Train with a friend">
+      <Text color="muted">
+        The same workout at the same time, wherever you both are. Each of you sees the moves that suit her,
+        and your health answers stay private.
+      </Text>
+      <OpenInvite />
+      <HostCard />
+      <OnlineButton
+        variant="secondary"
+        icon={Ticket}
+        label="I have a code"
+        onPress={() => router.push('/join')}
+      />
+      <PartnerList />
+    </Screen>
   );
 }
 

@@ -7,13 +7,23 @@ import { Columns } from '@/ui/columns';
 import type { Glyph } from '@/ui/icon';
 import { Medallion } from '@/ui/medallion';
 import { Row } from '@/ui/row';
+import { Stack } from '@/ui/stack';
 import { Surface } from '@/ui/surface';
 import { TopBanner } from '@/ui/top-banner';
 import { useInvites } from './use-invites';
 import { useOpenLobby } from './use-open-lobby';
 
-/** An invite from a recent partner, or the way back to her own lobby. It never shows over a workout. */
+/** Floats over the tabs only, so it never interrupts a workout. */
 export function InviteBanner(): ReactNode {
+  return (
+    <TopBanner>
+      <OpenInvite />
+    </TopBanner>
+  );
+}
+
+/** An invite from a recent partner, or else the way back to her own lobby. */
+export function OpenInvite(): ReactNode {
   const { forgetLobby } = useAccount();
   const { invites, decline } = useInvites();
   const lobby = useOpenLobby();
@@ -22,7 +32,7 @@ export function InviteBanner(): ReactNode {
 
   if (invite) {
     return (
-      <Banner
+      <Invitation
         from={invite.hostName}
         title={`${invite.hostName} invited you to train`}
         detail={invite.videoTitle}
@@ -33,7 +43,7 @@ export function InviteBanner(): ReactNode {
   }
   if (!lobby) return null;
   return (
-    <Banner
+    <Invitation
       from={Users}
       title="Your live session is still open"
       detail={lobby.video.title}
@@ -51,16 +61,16 @@ interface Props {
   onDecline: () => void;
 }
 
-function Banner({ from, title, detail, href, onDecline }: Props): ReactNode {
+function Invitation({ from, title, detail, href, onDecline }: Props): ReactNode {
   return (
-    <TopBanner>
-      <Surface role="alert" tone="deep" radius="panel" gap={8}>
-        <Row leading={<Medallion of={from} tone="yoga" />} title={title} detail={detail} />
-        <Columns min={110}>
+    <Surface role="alert" tone="deep" radius="panel" gap={8}>
+      <Row leading={<Medallion of={from} tone="yoga" />} title={title} detail={detail} />
+      <Columns min={110}>
+        <Stack grow justify="center">
           <Button variant="quiet" label="Not now" onPress={onDecline} />
-          <Button label="Join" onPress={() => router.push(href)} />
-        </Columns>
-      </Surface>
-    </TopBanner>
+        </Stack>
+        <Button label="Join" onPress={() => router.push(href)} />
+      </Columns>
+    </Surface>
   );
 }
