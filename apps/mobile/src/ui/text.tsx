@@ -1,5 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { TextZoomContext, zoomed } from './text-zoom';
 import { useColors } from './theme';
 import { TYPE, type ColorName, type TypeName } from './tokens';
 
