@@ -7,7 +7,7 @@ import type { Brief } from './rules/brief';
 import { sameKind, weekAt, withWorkout, workoutsIn, type Candidate, type Lineup } from './rules/candidate';
 import type { Fault } from './rules/fault';
 import { mixFaults } from './rules/hard-rules';
-import { daysShortOfHerKit } from './rules/series';
+import { daysShortOfHerSeries } from './rules/series';
 import { scoreOf } from './rules/soft-rules';
 
 export interface Mending {
@@ -18,8 +18,8 @@ export interface Mending {
   isHers: (week: number) => boolean;
 }
 
-function kitCost(lineup: Lineup, week: number, { brief, isHers }: Mending): number {
-  return isHers(week) ? 0 : daysShortOfHerKit(workoutsIn(lineup, week), brief.trainee, brief.fit);
+function seriesCost(lineup: Lineup, week: number, { brief, isHers }: Mending): number {
+  return isHers(week) ? 0 : daysShortOfHerSeries(workoutsIn(lineup, week), brief.trainee, brief.fit);
 }
 
 /** A week's last day touches the next week, so that week's faults count too. */
@@ -51,7 +51,7 @@ function bestChange(changes: Change[], week: number, mending: Mending): Lineup |
     ({ after }) => after.highImpact && brief.trainee.age >= AGE.senior,
     ({ lineup, after }) => workoutsIn(lineup, week).filter(({ video }) => video === after.video).length,
     ({ before, after }) => (before ? before.role !== after.role : after.role === 'recovery'),
-    ({ lineup }) => kitCost(lineup, week, mending),
+    ({ lineup }) => seriesCost(lineup, week, mending),
     ({ after }) => -levelRank(after.video.level),
     ({ lineup }) => -scoreOf(lineup, brief),
   );
@@ -63,17 +63,19 @@ export function withReplacement(lineup: Lineup, index: number, mending: Mending)
   return bestChange(changesAt(lineup, index, mending.brief), weekAt(index), mending) ?? lineup;
 }
 
-/** Changes the free days of a week, one at a time, for as long as that mends a fault or puts her kit to use. */
+/** Changes the free days of a week, one at a time, for as long as that mends a fault or brings in her series. */
 export function withWeekMended(lineup: Lineup, week: number, freeDays: number[], mending: Mending): Lineup {
   const faults = faultCost(lineup, week, mending);
-  const kit = kitCost(lineup, week, mending);
-  if (faults + kit === 0) return lineup;
+  const series = seriesCost(lineup, week, mending);
+  if (faults + series === 0) return lineup;
 
+  const bringsHerSeries = ({ before, after, lineup: changed }: Change): boolean =>
+    before?.role === after.role &&
+    !workoutsIn(lineup, week).some(({ video }) => video === after.video) &&
+    seriesCost(changed, week, mending) < series;
   const helps = (change: Change): boolean => {
-    const faultsAfter = faultCost(change.lineup, week, mending);
-    if (faultsAfter !== faults) return faultsAfter < faults;
-    const isNew = !workoutsIn(lineup, week).some(({ video }) => video === change.after.video);
-    return isNew && change.before?.role === change.after.role && kitCost(change.lineup, week, mending) < kit;
+    if (bringsHerSeries(change)) return faultCost(change.lineup, week, mending) <= faults;
+    return faults > 0 && faultCost(change.lineup, week, mending) < faults;
   };
   const changes = freeDays.flatMap((index) => changesAt(lineup, index, mending.brief)).filter(helps);
   const better = bestChange(changes, week, mending);

@@ -153,3 +153,9 @@ test('a workout beyond her caps says so', () => {
   expect(warning('intermediate', 45, 'pregnant')).toBeUndefined();
   expect(warning('advanced', 90, 'knees')).toBeUndefined();
 });
+
+test.each(['pregnant', 'postpartum'] as const)('half of her week is made for a woman who is %s', (limit) => {
+  const her = new Diary({ minutesPerSession: 20 }, { limits: [limit] });
+  const madeForHer = (week: number) => her.videos(week).filter(({ tags }) => tags.includes(limit)).length;
+  expect(Math.min(...WEEKS.map(madeForHer))).toBeGreaterThanOrEqual(2);
+});

@@ -1,6 +1,8 @@
+import { audiencesOf } from '../../catalogue/audience';
 import type { Level } from '../../catalogue/terms';
 import type { Fit } from '../../profile/fit';
 import { AGE, type Trainee } from '../../profile/profile';
+import { capsOf } from '../caps';
 import type { Candidate } from './candidate';
 
 const WEIGHTS = ['dumbbells', 'band'];
@@ -28,14 +30,16 @@ function shortOfHalf(workouts: Candidate[], test: (workout: Candidate) => boolea
 }
 
 /**
- * Planners assume a bare floor. This counts the days by which a week falls short of using what she has: her weights on
- * half of its strength days and, late in life, her chair on half of all its days.
+ * Planners know nothing of her home or her health. This counts the days by which a week falls short of what is there
+ * for her: half its strength with her weights, half seated late in life, half made for pregnancy or after birth.
  */
-export function daysShortOfHerKit(week: Candidate[], { age }: Trainee, { equipment }: Fit): number {
-  const toLift = includesWeights(equipment) ? week.filter(({ category }) => category === 'strength') : [];
-  const toSit = age >= SEATED_FROM_AGE && equipment.includes('chair') ? week : [];
+export function daysShortOfHerSeries(week: Candidate[], { age }: Trainee, fit: Fit): number {
+  const { cause } = capsOf(fit);
+  const toLift = includesWeights(fit.equipment) ? week.filter(({ category }) => category === 'strength') : [];
+  const toSit = age >= SEATED_FROM_AGE && fit.equipment.includes('chair') ? week : [];
   return (
     shortOfHalf(toLift, ({ video }) => includesWeights(video.equipment)) +
-    shortOfHalf(toSit, (workout) => hasTag(workout, 'seated'))
+    shortOfHalf(toSit, (workout) => hasTag(workout, 'seated')) +
+    (cause ? shortOfHalf(week, ({ video }) => audiencesOf(video).includes(cause)) : 0)
   );
 }
