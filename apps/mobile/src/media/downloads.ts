@@ -1,5 +1,6 @@
 import type { Catalogue } from '@coach/core/catalogue/catalogue';
 import { downloadedShare, downloadOrder, type Download } from '@coach/core/playback/download-order';
+import { remembered } from '@coach/core/remembered';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { StorageFullError, type MediaServices } from '@/services/media';
@@ -37,11 +38,7 @@ export function retryDownloads(): void {
 
 const orders = new WeakMap<Catalogue, Download[]>();
 
-export function orderOf(catalogue: Catalogue): Download[] {
-  const order = orders.get(catalogue) ?? downloadOrder(catalogue);
-  orders.set(catalogue, order);
-  return order;
-}
+export const orderOf = (catalogue: Catalogue): Download[] => remembered(orders, catalogue, downloadOrder);
 
 interface DownloadProgress {
   /** In whole hundredths, so that a screen is not redrawn for every file. */

@@ -2,11 +2,10 @@ import type { MoveFacts } from '@coach/core/catalogue/move';
 import type { Script } from '@coach/core/catalogue/script';
 import { isDemanding } from '@coach/core/catalogue/terms';
 import type { Video, Workout } from '@coach/core/catalogue/video';
-import { blocksOf, mainMoves, type Block } from '@coach/core/workout/blocks';
+import { blocksOf, mainMoves, movesIn, type Block } from '@coach/core/workout/blocks';
 import { equipmentFor } from '@coach/core/workout/equipment';
 import { coverFor } from './cover';
 import { descriptionFor } from './description';
-import { movesIn } from './drafts/bookends';
 import type { Order } from './orders';
 import { titleFor } from './titles';
 

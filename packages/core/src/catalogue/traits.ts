@@ -1,4 +1,5 @@
 import { clamp, sumOf } from '../numbers';
+import { remembered } from '../remembered';
 import { blocksOf, isMain, mainMoves, type Block } from '../workout/blocks';
 import { slotSec, slotsOf } from '../workout/slots';
 import type { MoveFacts, Pattern } from './move';
@@ -89,10 +90,7 @@ const known = new WeakMap<Video, Traits>();
 
 /** An animated workout's traits come from its moves, and a filmed video's from its editor's tags. */
 export function traitsOf(video: Video, moveById: ReadonlyMap<string, MoveFacts>): Traits {
-  let traits = known.get(video);
-  if (!traits) {
-    traits = video.script ? scriptedTraits(video, blocksOf(video.script, moveById)) : filmedTraits(video);
-    known.set(video, traits);
-  }
-  return traits;
+  return remembered(known, video, ({ script }) =>
+    script ? scriptedTraits(video, blocksOf(script, moveById)) : filmedTraits(video),
+  );
 }

@@ -6,6 +6,7 @@ import { levelRank } from '../catalogue/terms';
 import { traitsOf } from '../catalogue/traits';
 import { isWorkout, type Workout } from '../catalogue/video';
 import { sumOf } from '../numbers';
+import { movesOf } from '../playback/moment';
 import { EQUIPMENT, LIMITS, missingEquipment, STANDARD_FIT, type Fit } from '../profile/fit';
 import { isOnFloor } from '../workout/posture';
 import { patternsFor } from '../workout/rules/strength';
@@ -19,7 +20,6 @@ const FACTORS = [7, 8, 9, 10, 11, 12, 13];
 
 const subsetsOf = <T>(items: readonly T[]) =>
   items.reduce<T[][]>((sets, item) => sets.flatMap((set) => [set, [...set, item]]), [[]]);
-const movesOf = ({ segments }: Timeline) => segments.filter(({ kind }) => kind === 'move');
 const mainOf = (timeline: Timeline) => movesOf(timeline).filter(({ part }) => part === 'main');
 const secondsOf = (segments: Segment[]) => sumOf(segments, ({ durationSec }) => durationSec);
 const isRuledOut = (move: Move, { limits, equipment }: Fit) =>
@@ -77,6 +77,25 @@ test('whatever she asks for, no move is ruled out for her or harder than the one
     expect(offered.find((move) => isRuledOut(move, options.fit))?.id).toBeUndefined();
     expect(swaps.find(({ from, to }) => levelRank(to.level) > levelRank(from.level))?.to.id).toBeUndefined();
   });
+});
+
+test('no swap sends her for equipment that the workout does not list', () => {
+  forAnyCut((workout, options) => {
+    const used = cut(workout, catalogue, options).swaps.flatMap(({ to }) => to.equipment);
+    expect(workout.equipment).toEqual(expect.arrayContaining(missingEquipment(used, [])));
+  });
+});
+
+test('Easier today never has a move twice running in a round', () => {
+  const repeats = workouts.flatMap((workout) => {
+    const moves = movesOf(cut(workout, catalogue, { fit: STANDARD_FIT, easier: true }));
+    const again = moves.slice(1).find(({ move, block, round, side }, index) => {
+      const last = moves[index];
+      return side !== 'second' && move === last.move && block === last.block && round === last.round;
+    });
+    return again ? `${workout.id}: ${again.move.id}` : [];
+  });
+  expect(repeats).toEqual([]);
 });
 
 test('segments follow without a gap, filled by their shots, with whole reps and equal sides', () => {

@@ -133,6 +133,32 @@ describe('swaps', () => {
     expect(moves.map(({ position }) => position).join(' ')).toMatch(/^supine seated( standing)+$/);
   });
 
+  test('a seated workout stays seated', () => {
+    const fit = { ...STANDARD_FIT, limits: ['knees' as const] };
+    const { segments, swaps } = cut(catalogue.videoById.get('chair-stretch-b10a') as Workout, catalogue, {
+      fit,
+    });
+    expect(swaps).not.toEqual([]);
+    expect(new Set(segments.map(({ move }) => move.position))).toEqual(new Set(['chair']));
+  });
+
+  test('a move that is left alone in its circuit joins another, among the big moves', () => {
+    const script: Script = [
+      { part: 'main', ...SETS, steps: Object.entries({ bodyweight_squat: 30, calf_raise: 30 }) },
+      {
+        part: 'main',
+        ...SETS,
+        steps: Object.entries({ knee_push_up: 30, glute_bridge: 30, heel_slide: 60 }),
+      },
+    ];
+    const options = { fit: withLimits('wrists'), targets: { tenths: 10 } };
+    const timeline = cut({ script, durationSec: 600 } as Workout, catalogue, options);
+    expect(outlineOf(timeline, 'strength').map(({ moves }) => moves.map(({ move }) => move.id))).toEqual([
+      ['bodyweight_squat', 'forearm_wall_press', 'calf_raise'],
+      ['glute_bridge', 'heel_slide'],
+    ]);
+  });
+
   test('each tap on Easier goes one version down, until there is none', () => {
     const tapped = (...easedMoves: string[]) =>
       mainOf(cutOf(SETS, { reverse_lunge: 60, calf_raise: 30 }, { easedMoves }))[0];

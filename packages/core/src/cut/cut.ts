@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Workout } from '../catalogue/video';
 import { sumOf } from '../numbers';
-import { blocksOf } from '../workout/blocks';
+import { blocksOf, movesIn } from '../workout/blocks';
 import { sized } from './length';
 import { regrouped } from './regroup';
 import { repertoireOf } from './repertoire';
@@ -13,10 +13,11 @@ import type { CutOptions, Timeline } from './timeline';
 /** Turns a workout's script into what she will see: her moves, at the day's targets, second by second. */
 export function cut(workout: Workout, catalogue: Catalogue, options: CutOptions): Timeline {
   const { fit, targets, easier = false, shorter = false, easedMoves = [] } = options;
-  const repertoire = repertoireOf(catalogue, fit);
+  const scripted = blocksOf(workout.script, catalogue.moveById);
+  const repertoire = repertoireOf(catalogue, fit, movesIn(scripted));
   const keepsSlots = !targets && !easier;
 
-  let blocks = withHerMoves(blocksOf(workout.script, catalogue.moveById), repertoire, { easier, keepsSlots });
+  let blocks = withHerMoves(scripted, repertoire, { easier, keepsSlots });
   if (!keepsSlots) blocks = regrouped(atTargets(blocks, targets, easier));
   if (!keepsSlots || shorter) blocks = sized(blocks, workout.durationSec, shorter);
   for (const moveId of easedMoves) blocks = withMoveEased(blocks, moveId, repertoire);

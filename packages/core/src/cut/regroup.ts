@@ -1,5 +1,6 @@
-import { isMain } from '../workout/blocks';
+import { isMain, movesIn } from '../workout/blocks';
 import { isOnFloor } from '../workout/posture';
+import { isBig } from '../workout/thresholds';
 import type { CutBlock } from './cut-block';
 
 /** The block's floor moves, or its others, as a block of their own. */
@@ -8,16 +9,40 @@ function half(block: CutBlock, onFloor: boolean): CutBlock[] {
   return steps.length > 0 ? [{ ...block, steps }] : [];
 }
 
+function canJoin(host: CutBlock, lone: CutBlock): boolean {
+  const [move] = movesIn([lone]);
+  return (
+    host.style === lone.style &&
+    host.rounds === lone.rounds &&
+    host.steps.every((step) => move && step.move !== move && isOnFloor(step.move) === isOnFloor(move))
+  );
+}
+
+/** A circuit of one move is mostly waiting for the next set, so that move joins the smallest circuit near it. */
+export function withoutLoneMoves(blocks: CutBlock[]): CutBlock[] {
+  for (const lone of blocks.filter(({ style, steps }) => style !== 'flow' && steps.length === 1)) {
+    const [host] = blocks
+      .filter((block) => canJoin(block, lone))
+      .sort((a, b) => a.steps.length - b.steps.length);
+    if (!host) continue;
+    const steps = [...host.steps, ...lone.steps];
+    if (host.style === 'sets') steps.sort((a, b) => Number(isBig(b.move)) - Number(isBig(a.move)));
+    const others = blocks.filter((block) => block !== lone);
+    return withoutLoneMoves(others.map((block) => (block === host ? { ...host, steps } : block)));
+  }
+  return blocks;
+}
+
 /**
  * A swap can leave a standing move among floor moves, to be got up for in every round. When the slots are
  * free to move, the main part's standing moves all go first.
  */
 export function regrouped(blocks: CutBlock[]): CutBlock[] {
   const main = blocks.filter(isMain);
-  return [
+  return withoutLoneMoves([
     ...blocks.filter((block) => block.part === 'warmup'),
     ...main.flatMap((block) => half(block, false)),
     ...main.flatMap((block) => half(block, true)),
     ...blocks.filter((block) => block.part === 'cooldown'),
-  ];
+  ]);
 }

@@ -1,6 +1,7 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Move, MoveFacts } from '../catalogue/move';
 import { missingEquipment, type Equipment, type Fit, type Limit } from '../profile/fit';
+import { remembered } from '../remembered';
 
 /** The limit or the missing equipment that rules a move out for her, if any does. */
 export function obstacleTo(move: MoveFacts, fit: Fit): Limit | Equipment | undefined {
@@ -37,14 +38,17 @@ function build(catalogue: Catalogue, fit: Fit): Repertoire {
   return { moves: catalogue.moves.filter(canDo), obstacles, easier };
 }
 
-// A phone cuts many workouts for one fit, so remembering the last is enough.
-const latest = new WeakMap<Catalogue, { answers: string; repertoire: Repertoire }>();
+const known = new WeakMap<Catalogue, Map<string, Repertoire>>();
 
-export function repertoireOf(catalogue: Catalogue, fit: Fit): Repertoire {
-  const answers = [...fit.limits, ...fit.equipment].join();
-  const known = latest.get(catalogue);
-  if (known?.answers === answers) return known.repertoire;
-  const repertoire = build(catalogue, fit);
-  latest.set(catalogue, { answers, repertoire });
-  return repertoire;
+/** Her repertoire within one workout, for which she has fetched only the equipment that its own moves use. */
+export function repertoireOf(
+  catalogue: Catalogue,
+  { limits, equipment: owned }: Fit,
+  moves: Move[],
+): Repertoire {
+  const equipment = owned.filter((item) => moves.some((move) => move.equipment.includes(item)));
+  const byAnswers = remembered(known, catalogue, () => new Map<string, Repertoire>());
+  return remembered(byAnswers, [...limits, ...equipment].join(), () =>
+    build(catalogue, { limits, equipment }),
+  );
 }

@@ -1,8 +1,9 @@
 import type { Move } from '../catalogue/move';
 import { isDemanding, levelRank } from '../catalogue/terms';
-import { EQUIPMENT } from '../profile/fit';
+import { sumOf } from '../numbers';
+import { remembered } from '../remembered';
 import type { Block } from '../workout/blocks';
-import { isOnFloor } from '../workout/posture';
+import { isOnFloor, postureOf } from '../workout/posture';
 import { hasTwoSides, perSide } from '../workout/sides';
 import { HOLD_SEC, isStillness } from '../workout/thresholds';
 import type { Repertoire } from './repertoire';
@@ -39,50 +40,41 @@ function belongs(move: Move, original: Move, { part, style }: Block): boolean {
   return move.pattern !== 'backbend' || original.pattern === 'backbend';
 }
 
-/** Strength is about the muscles worked. Elsewhere it matters more not to be sent up and down. */
+/** Strength is about the muscles worked. Elsewhere it matters more that she stays on her mat, feet or chair. */
 function likenessOf(move: Move, original: Move, { style }: Block): number {
-  const addsKit = EQUIPMENT.some(
-    (item) => move.equipment.includes(item) && !original.equipment.includes(item),
-  );
   const merits: [holds: boolean, points: number][] = [
-    [isOnFloor(move) === isOnFloor(original), style === 'sets' ? 4 : 55],
-    [move.focus === original.focus, style === 'sets' ? 45 : 4],
+    [isOnFloor(move) === isOnFloor(original), 4],
+    [postureOf(move) === postureOf(original), style === 'sets' ? 0 : 70],
+    [move.focus === original.focus, style === 'sets' ? 60 : 4],
     [move.pattern === original.pattern, 8],
     [hasTwoSides(move) === hasTwoSides(original), 5],
     [move.category === original.category, 3],
     [move.id === original.easierId, 3],
     [move.repSec === original.repSec, 3],
-    [!addsKit, 2],
     [move.position === original.position, 1],
   ];
-  return merits.reduce(
-    (total, [holds, points]) => (holds ? total + points : total),
-    2 * levelRank(move.level),
-  );
+  return 2 * levelRank(move.level) + sumOf(merits, ([holds, points]) => (holds ? points : 0));
 }
 
 const ranked = new WeakMap<Repertoire, Map<string, Candidate[]>>();
 
 /** The moves that could stand in, the most alike first. */
 function candidatesFor(original: Move, block: Block, repertoire: Repertoire): Candidate[] {
-  const known = ranked.get(repertoire) ?? new Map<string, Candidate[]>();
-  const key = `${original.id} ${block.part} ${block.style}`;
-  const candidates =
-    known.get(key) ??
+  const known = remembered(ranked, repertoire, () => new Map<string, Candidate[]>());
+  return remembered(known, `${original.id} ${block.part} ${block.style}`, () =>
     repertoire.moves
       .filter((move) => belongs(move, original, block) && !isHarder(move, original))
       .map((move) => ({ move, onFloor: isOnFloor(move), likeness: likenessOf(move, original, block) }))
-      .sort((a, b) => b.likeness - a.likeness);
-  ranked.set(repertoire, known.set(key, candidates));
-  return candidates;
+      .sort((a, b) => b.likeness - a.likeness),
+  );
 }
 
 function drawbackOf({ move, onFloor }: Candidate, place: Place): number {
   const isRushed = hasTwoSides(move) && perSide(move, place.sec) < HOLD_SEC.min;
   return (
     (onFloor === (place.mustBeOnFloor ?? onFloor) ? 0 : 100) +
-    (isRushed ? 15 : 0) +
-    (place.neighbours.includes(move) ? 20 : 0) +
+    (isRushed ? 25 : 0) +
+    (place.neighbours.includes(move) ? 35 : 0) +
     (place.inBlock.has(move) ? 8 : 0) +
     (place.inWorkout.has(move) ? 5 : 0)
   );

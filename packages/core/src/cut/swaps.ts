@@ -1,5 +1,5 @@
 import type { Move } from '../catalogue/move';
-import { isMain } from '../workout/blocks';
+import { isMain, movesIn, type Block } from '../workout/blocks';
 import { isOnFloor } from '../workout/posture';
 import { isStillness } from '../workout/thresholds';
 import { herMove, type CutBlock, type CutStep } from './cut-block';
@@ -13,14 +13,19 @@ function swapped(step: CutStep, to: Move, { obstacles }: Repertoire): CutStep {
 }
 
 /** A cool-down is no easier for getting up off the floor, or for lying down to rest halfway through. */
-function easedToday(move: Move, place: Place, repertoire: Repertoire): Move {
+function easierIn(block: Block, move: Move, { easier }: Repertoire): Move[] {
   const keepsItsPlace = (version: Move): boolean =>
-    isMain(place.block) || (isOnFloor(version) === isOnFloor(move) && version.pattern !== 'rest');
-  const versions = repertoire.easier.get(move)?.filter(keepsItsPlace) ?? [];
+    isMain(block) || (isOnFloor(version) === isOnFloor(move) && version.pattern !== 'rest');
+  return easier.get(move)?.filter(keepsItsPlace) ?? [];
+}
+
+function easedToday(move: Move, place: Place, repertoire: Repertoire): Move {
+  const versions = easierIn(place.block, move, repertoire);
   const fresh = versions.find((version) => !place.inBlock.has(version));
   if (fresh) return fresh;
   // Most beginner steps ease to a march. They stay once it is in the block, or she would do nothing else.
-  return versions[0] && move.level !== 'beginner' ? replacementFor(versions[0], place, repertoire) : move;
+  const mayStay = move.level === 'beginner' && !place.inBlock.has(move);
+  return mayStay || !versions[0] ? move : replacementFor(versions[0], place, repertoire);
 }
 
 /** Whether nothing in the last moves of a workout keeps her on the floor. */
@@ -45,11 +50,13 @@ export function withHerMoves(
   repertoire: Repertoire,
   { easier, keepsSlots }: { easier: boolean; keepsSlots: boolean },
 ): CutBlock[] {
-  const inWorkout = new Set(blocks.flatMap((block) => block.steps.map(herMove)));
+  const inWorkout = new Set(movesIn(blocks));
 
   function herSteps(block: CutBlock, mustBeOnFloor?: boolean): CutStep[] {
     const moves = block.steps.map(herMove);
-    const inBlock = new Set(moves.filter((move) => !(easier && move.easierId)));
+    const inBlock = new Set(
+      moves.filter((move) => !easier || easierIn(block, move, repertoire).length === 0),
+    );
     return block.steps.map((step, index) => {
       const neighbours = [index - 1, index + 1].map((at) =>
         block.rounds > 1 ? moves.at(at % moves.length) : moves[at],

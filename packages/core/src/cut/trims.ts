@@ -1,5 +1,6 @@
 import { isMain, mainSteps } from '../workout/blocks';
 import type { CutBlock, CutStep } from './cut-block';
+import { withoutLoneMoves } from './regroup';
 
 export const SHORTEST_REST_SEC = 15;
 const REST_STEP_SEC = 5;
@@ -10,9 +11,8 @@ type Trim = (blocks: CutBlock[]) => CutBlock[] | undefined;
 
 function without(blocks: CutBlock[], step: CutStep | undefined): CutBlock[] | undefined {
   if (!step) return undefined;
-  return blocks
-    .map((block) => ({ ...block, steps: block.steps.filter((other) => other !== step) }))
-    .filter((block) => block.steps.length > 0);
+  const thinned = blocks.map((block) => ({ ...block, steps: block.steps.filter((other) => other !== step) }));
+  return withoutLoneMoves(thinned.filter((block) => block.steps.length > 0));
 }
 
 /** The fullest block gives up its last step first. Pelvic floor work always stays. */

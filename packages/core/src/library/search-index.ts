@@ -2,6 +2,7 @@ import type { Catalogue } from '../catalogue/catalogue';
 import type { Video } from '../catalogue/video';
 import { plainWords } from '../catalogue/words';
 import { missingEquipment } from '../profile/fit';
+import { remembered } from '../remembered';
 
 /** A title, label or move name, and the videos that have it. */
 export interface Phrase {
@@ -51,7 +52,5 @@ const indexes = new WeakMap<Catalogue, SearchIndex>();
 
 /** Built once for a catalogue. Ask for it early, so that her first keystroke need not wait. */
 export function searchIndexOf(catalogue: Catalogue): SearchIndex {
-  const index = indexes.get(catalogue) ?? build(catalogue);
-  indexes.set(catalogue, index);
-  return index;
+  return remembered(indexes, catalogue, build);
 }

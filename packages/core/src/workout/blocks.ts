@@ -42,11 +42,15 @@ export function blocksOf<M extends MoveFacts>(
 
 export const isMain = (block: { part: Part }): boolean => block.part === 'main';
 
+export function movesIn<S extends Step>(blocks: readonly Block<S>[]): S['move'][] {
+  return blocks.flatMap(({ steps }) => steps.map(({ move }) => move));
+}
+
 export function mainSteps<S extends Step>(blocks: readonly Block<S>[]): S[] {
   return blocks.filter(isMain).flatMap((block) => block.steps);
 }
 
 /** The different moves of the main part, in order. */
 export function mainMoves(blocks: readonly Block[]): MoveFacts[] {
-  return [...new Set(mainSteps(blocks).map((step) => step.move))];
+  return [...new Set(movesIn(blocks.filter(isMain)))];
 }

@@ -11,6 +11,7 @@ export const BASELINE_REPS = { min: 10, max: 12 } as const;
 export const OPTIONAL_SHARE = { fromSec: 20 * 60, min: 0.25, max: 0.42 } as const;
 
 export const BIG_PATTERNS: readonly Pattern[] = ['knee', 'push', 'hinge', 'pull'];
+export const isBig = ({ pattern }: MoveFacts): boolean => BIG_PATTERNS.includes(pattern);
 
 /** Lying or breathing quietly takes no effort, so it may last longer than a hold. */
 export const isStillness = ({ pattern }: MoveFacts): boolean => pattern === 'rest' || pattern === 'centre';

@@ -1,6 +1,6 @@
 import type { MoveFacts } from '@coach/core/catalogue/move';
 import type { Region } from '@coach/core/catalogue/traits';
-import type { Block } from '@coach/core/workout/blocks';
+import { movesIn, type Block } from '@coach/core/workout/blocks';
 import { isOnFloor, postureOf } from '@coach/core/workout/posture';
 import { coolDownSec, warmUpSec } from '@coach/core/workout/thresholds';
 import type { Brief } from '../recipe';
@@ -9,9 +9,6 @@ import { depthOf, withFlow } from './flow';
 
 /** Good at a desk, but they ready or ease nothing that a workout uses. */
 const isSmall = named('chin_tuck', 'ankle_circles', 'forearm_stretch', 'neck_side_stretch', 'staff_pose');
-
-export const movesIn = (blocks: Block[]): MoveFacts[] =>
-  blocks.flatMap(({ steps }) => steps.map(({ move }) => move));
 
 /** The easiest steps, which open a warm-up and bring her pulse down afterwards. */
 export function easySteps(brief: Brief): MoveFacts[] {

@@ -1,12 +1,10 @@
 import type { Pattern } from '@coach/core/catalogue/move';
 import type { Step } from '@coach/core/workout/blocks';
 import { isOnFloor } from '@coach/core/workout/posture';
-import { BIG_PATTERNS } from '@coach/core/workout/thresholds';
+import { BIG_PATTERNS, isBig } from '@coach/core/workout/thresholds';
 import { keptApart } from './choose';
 
 const ORDER: Pattern[] = [...BIG_PATTERNS, 'accessory', 'balance', 'core', 'pelvic_floor'];
-
-const isBig = (step: Step): boolean => BIG_PATTERNS.includes(step.move.pattern);
 
 /** Sorted by pattern and dealt like cards, each circuit gets a mix and a move that returns lands in another. */
 function dealt(steps: Step[], mostInCircuit: number): Step[][] {
@@ -18,8 +16,11 @@ function dealt(steps: Step[], mostInCircuit: number): Step[][] {
   return Array.from({ length: count }, (_, circuit) => {
     const hand = sorted.filter((_, index) => index % count === circuit);
     return [
-      ...keptApart(hand.filter(isBig), (step) => step.move.pattern),
-      ...hand.filter((step) => !isBig(step)),
+      ...keptApart(
+        hand.filter(({ move }) => isBig(move)),
+        (step) => step.move.pattern,
+      ),
+      ...hand.filter(({ move }) => !isBig(move)),
     ];
   });
 }

@@ -1,11 +1,10 @@
 import type { MoveFacts } from '@coach/core/catalogue/move';
-import type { Block } from '@coach/core/workout/blocks';
+import { movesIn, type Block } from '@coach/core/workout/blocks';
 import { postureOf } from '@coach/core/workout/posture';
 import { withBothSides } from '@coach/core/workout/sides';
 import { lengthOf } from '@coach/core/workout/slots';
 import { coolDownSec, isStillness } from '@coach/core/workout/thresholds';
 import type { Brief } from '../recipe';
-import { movesIn } from './bookends';
 import { movesFor } from './choose';
 import { BEAT_SEC, depthOf, inBeats, withFlow } from './flow';
 

@@ -3,7 +3,7 @@ import type { Level } from '@coach/core/catalogue/terms';
 import { regionsOf, type Region } from '@coach/core/catalogue/traits';
 import { sumOf } from '@coach/core/numbers';
 import { shuffled } from '@coach/core/random';
-import type { Block, Step } from '@coach/core/workout/blocks';
+import { movesIn, type Block, type Step } from '@coach/core/workout/blocks';
 import { patternsFor } from '@coach/core/workout/rules/strength';
 import { hasTwoSides, withBothSides } from '@coach/core/workout/sides';
 import { BASELINE_REPS, MOST } from '@coach/core/workout/thresholds';
@@ -102,9 +102,7 @@ export function strength(plan: Strength): Draft {
     const dose = { sets: setsFor(brief), reps, rest: oneOf(RESTS, brief.random) };
     const main = mainPart(brief, movesFor(brief, 'main', trains), plan, dose);
     if (!main) return undefined;
-    const isInMain = (move: MoveFacts): boolean =>
-      main.some(({ steps }) => steps.some((step) => step.move === move));
-    const rehearsal = movesFor(brief, 'warmup', (move) => trains(move) && !isInMain(move));
+    const rehearsal = movesFor(brief, 'warmup', (move) => trains(move) && !movesIn(main).includes(move));
     return withCoolDown([...warmUp(brief, plan.regions, rehearsal), ...main], brief, plan.regions);
   };
 }

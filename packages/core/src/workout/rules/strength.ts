@@ -1,10 +1,10 @@
 import type { Pattern } from '../../catalogue/move';
 import { regionsOf, type Region } from '../../catalogue/traits';
 import { sumOf } from '../../numbers';
-import { isMain, mainMoves, mainSteps, type Step } from '../blocks';
+import { isMain, mainMoves, mainSteps } from '../blocks';
 import { withBothSides } from '../sides';
 import { slotSec } from '../slots';
-import { BASELINE_REPS, BIG_PATTERNS, MOST, OPTIONAL_SHARE, SET_RECOVERY_SEC } from '../thresholds';
+import { BASELINE_REPS, BIG_PATTERNS, isBig, MOST, OPTIONAL_SHARE, SET_RECOVERY_SEC } from '../thresholds';
 import type { Layout, Rule } from './rule';
 
 /** The patterns without which a workout does not train these regions. */
@@ -53,13 +53,13 @@ function* patterns({ blocks }: Layout): Iterable<string> {
     const isSure = steps.some((step) => step.move.pattern === pattern && !step.optional);
     if (!isSure) yield `It has no ${pattern} move that always plays.`;
   }
-  const isBig = (step: Step | undefined): boolean => !!step && BIG_PATTERNS.includes(step.move.pattern);
-  const bigAfterSmall = (inOrder: Step[]): boolean =>
-    inOrder.some((step, index) => !isBig(step) && isBig(inOrder[index + 1]));
-  const opensSmall = steps.some(isBig) && !isBig(steps[0]);
-  if (opensSmall || blocks.filter(isMain).some((block) => bigAfterSmall(block.steps))) {
-    yield 'Its big moves do not come first.';
-  }
+}
+
+function* bigMovesFirst({ blocks }: Layout): Iterable<string> {
+  const circuits = blocks.filter(isMain).map(({ steps }) => steps.map(({ move }) => isBig(move)));
+  const opensSmall = circuits.flat().indexOf(true) > 0;
+  const bigAfterSmall = (big: boolean[]): boolean => big.some((is, index) => !is && big[index + 1]);
+  if (opensSmall || circuits.some(bigAfterSmall)) yield 'Its big moves do not come first.';
 }
 
 function* optionalMoves({ durationSec, mainSlots }: Layout): Iterable<string> {
@@ -70,4 +70,4 @@ function* optionalMoves({ durationSec, mainSlots }: Layout): Iterable<string> {
   }
 }
 
-export const STRENGTH_RULES: Rule[] = [baseline, recovery, patterns, optionalMoves];
+export const STRENGTH_RULES: Rule[] = [baseline, recovery, patterns, bigMovesFirst, optionalMoves];
