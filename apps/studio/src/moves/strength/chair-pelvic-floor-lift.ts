@@ -6,8 +6,8 @@ export const move = defineMove({
   instructions: [
     'Sit tall with one hand low on your belly, and breathe in.',
     'As you breathe out, squeeze and lift as if holding in wind and urine.',
-    'Hold the lift while the coach holds her hand up, and keep breathing.',
-    'Let go completely as her hand sinks and opens.',
+    'Hold the lift while my hand is up, and keep breathing.',
+    'Let go completely as my hand sinks and opens.',
   ],
   camera: { yaw: 28, pitch: 7 },
   chair: CHAIR,

@@ -12,7 +12,7 @@ export const move = defineMove({
   instructions: [
     'Stand on one leg with a soft knee.',
     'Tip forward from your hip as the other leg lifts behind you.',
-    'Keep your hips facing the floor and your arms wide for balance.',
+    'Keep your hips facing the floor and your arms a little out for balance.',
     'Squeeze your seat to come back up.',
   ],
   ...FROM_THE_SIDE,

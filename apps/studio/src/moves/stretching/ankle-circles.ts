@@ -3,12 +3,11 @@ import { circling } from '../shared/circling';
 import { BESIDE_WALL, ON_INSIDE_LEG, WALL_BESIDE } from '../shared/wall';
 
 export const move = defineMove({
-  cues: ['Draw big, slow circles', 'Keep your knee still', 'Change direction halfway'],
+  cues: ['Draw big, slow circles', 'Keep your knee still', 'Stand tall'],
   instructions: [
     'Stand side on to a wall with one hand on it.',
     'Lift the outer foot a little way in front of you.',
     'Draw slow circles with your toes, moving from the ankle.',
-    'Circle the other way for the second half.',
   ],
   camera: { yaw: 60, pitch: 6 },
   wall: WALL_BESIDE,

@@ -3,12 +3,11 @@ import { circling } from '../shared/circling';
 import { STANDING } from '../shared/standing';
 
 export const move = defineMove({
-  cues: ['Reach out long', 'Shoulders stay down', 'Change direction halfway'],
+  cues: ['Reach out long', 'Shoulders stay down', 'Keep the circles smooth'],
   instructions: [
     'Stand tall and reach your arms out at shoulder height.',
     'Draw smooth circles with your hands.',
     'Keep your ribs still and your neck relaxed.',
-    'Circle the other way for the second half.',
   ],
   camera: { yaw: 30, pitch: 6 },
   mat: 'sideways',
