@@ -1,4 +1,4 @@
-import { CATEGORIES, LEVELS } from '@coach/core/catalogue/terms';
+import { CATEGORIES, isDemanding, LEVELS } from '@coach/core/catalogue/terms';
 import { traitsOf, type Traits } from '@coach/core/catalogue/traits';
 import { isWorkout, type Workout } from '@coach/core/catalogue/video';
 import { cut } from '@coach/core/cut/cut';
@@ -45,6 +45,14 @@ test('every record tells the truth about its script', () => {
     expect(mainMoveIds, id).toContain(coverMoveId);
     expect(tags.includes('high impact'), id).toBe(highImpact);
   }
+});
+
+test('above beginner level, no interval is a mere warm-up move', () => {
+  const hasOne = ({ script }: Workout) =>
+    movesIn(blocksOf(script, moveById).filter(({ style }) => style === 'intervals')).some(
+      ({ category }) => !isDemanding(category),
+    );
+  expect(idsWhere((workout) => workout.level !== 'beginner' && hasOne(workout))).toEqual([]);
 });
 
 test('no two share a title or a sequence, or too many moves', () => {

@@ -93,7 +93,10 @@ function circuitDealer(moves: MoveFacts[], brief: Brief, isAccent: MoveTest): (s
 export function cardio({ style, accents = () => false, floorFinish }: Cardio): Draft {
   return (brief) => {
     const [sec, rest] = oneOf(PACES[style][brief.level], brief.random).split('/').map(Number);
-    const moves = movesFor(brief, 'main', (move) => move.category === 'cardio' || isBorrowed(move));
+    // Arm circles can fill a gap in steady work, but only a beginner needs a rest after them.
+    const isEffort = style === 'intervals' && brief.level !== 'beginner';
+    const serves: MoveTest = (move) => isBorrowed(move) && !(isEffort && move.pattern === 'mobility');
+    const moves = movesFor(brief, 'main', (move) => move.category === 'cardio' || serves(move));
     const finish = floorFinish ? moves.filter(isOnFloor) : [];
     const mainSec = mainSecOf(brief.durationSec);
     const shapes = shapesFor(
