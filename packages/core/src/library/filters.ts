@@ -3,6 +3,7 @@ import type { Category, Level } from '../catalogue/terms';
 import type { Video } from '../catalogue/video';
 import { suitabilityOf } from '../cut/suitability';
 import type { Fit } from '../profile/fit';
+import type { LengthOf } from './lengths';
 import { searchVideos } from './search';
 
 export const DURATION_BANDS = ['under_20', '20_to_39', '40_and_over'] as const;
@@ -25,19 +26,19 @@ export function isFiltering({ query, categories, duration, level, suitsHer }: Fi
 }
 
 /** By the whole minutes that a card shows, so that "20 min" is never under 20. */
-function bandOf({ durationSec }: Video): DurationBand {
-  const minutes = Math.round(durationSec / 60);
+function bandOf(lengthSec: number): DurationBand {
+  const minutes = Math.round(lengthSec / 60);
   if (minutes < 20) return 'under_20';
   return minutes < 40 ? '20_to_39' : '40_and_over';
 }
 
-export function filterVideos(catalogue: Catalogue, filters: Filters, fit: Fit): Video[] {
+export function filterVideos(catalogue: Catalogue, filters: Filters, fit: Fit, lengthOf: LengthOf): Video[] {
   const { query, categories, duration, level, suitsHer } = filters;
   return searchVideos(catalogue, query).filter(
     (video) =>
       (categories.length === 0 || categories.includes(video.category)) &&
       (!level || video.level === level) &&
-      (!duration || bandOf(video) === duration) &&
+      (!duration || bandOf(lengthOf(video)) === duration) &&
       (!suitsHer || suitabilityOf(video, catalogue.moveById, fit).suits),
   );
 }

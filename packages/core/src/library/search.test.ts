@@ -92,6 +92,7 @@ test.each<[Partial<Filters>, string[]]>([
   [{ duration: '40_and_over', level: 'beginner' }, []],
   [{ suitsHer: true }, ['arms', 'film']],
 ])('the filters %j leave %j', (filters, ids) => {
-  const found = filterVideos(catalogue, { ...NO_FILTERS, ...filters }, { equipment: [], limits: ['knees'] });
+  const fit = { equipment: [], limits: ['knees' as const] };
+  const found = filterVideos(catalogue, { ...NO_FILTERS, ...filters }, fit, (video) => video.durationSec);
   expect(found.map(({ id }) => id)).toEqual(ids);
 });

@@ -1,5 +1,6 @@
 import type { Video } from '@coach/core/catalogue/video';
 import { filterVideos, isFiltering, NO_FILTERS, type Filters } from '@coach/core/library/filters';
+import type { LengthOf } from '@coach/core/library/lengths';
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { router, useScrollToTop } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -15,13 +16,14 @@ import { plural } from '@/ui/format';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
+import { useLengths } from '../use-lengths';
 import { DownloadNote } from './download-note';
 import { FilterChips } from './filter-chips';
 import { SearchField } from './search-field';
 import { WorkoutGrid } from './workout-grid';
 
 /** The videos that pass her filters and, while she is offline, will play. */
-function useVideos(filters: Filters): Video[] {
+function useVideos(filters: Filters, lengthOf: LengthOf): Video[] {
   const catalogue = useCatalogue();
   const fit = useRecords((records) => records.fit);
   const isOnline = useOnline();
@@ -31,14 +33,15 @@ function useVideos(filters: Filters): Video[] {
     [isOnline, catalogue, playsOffline],
   );
   return useMemo(
-    () => filterVideos(catalogue, filters, fit).filter((video) => saved?.has(video) ?? true),
-    [catalogue, filters, fit, saved],
+    () => filterVideos(catalogue, filters, fit, lengthOf).filter((video) => saved?.has(video) ?? true),
+    [catalogue, filters, fit, lengthOf, saved],
   );
 }
 
 export function LibraryScreen(): ReactNode {
   const [filters, setFilters] = useState(NO_FILTERS);
-  const videos = useVideos(filters);
+  const lengthOf = useLengths();
+  const videos = useVideos(filters, lengthOf);
   const grid = useRef<LegendListRef>(null);
   useScrollToTop(grid);
 
@@ -75,6 +78,7 @@ export function LibraryScreen(): ReactNode {
       <WorkoutGrid
         ref={grid}
         videos={videos}
+        lengthOf={lengthOf}
         empty={empty}
         header={
           <Stack gap={12}>

@@ -21,15 +21,16 @@ const WORDS_HEIGHT = 84;
 
 interface Props {
   video: Video;
+  lengthSec: number;
   /** With the still beside the words, for a list of one column. */
   sideways: boolean;
 }
 
-export const WorkoutCard = memo(function WorkoutCard({ video, sideways }: Props): ReactNode {
+export const WorkoutCard = memo(function WorkoutCard({ video, lengthSec, sideways }: Props): ReactNode {
   const colors = useColors();
   const { fontScale } = useLayout();
   const { label, icon, tint, ink } = CATEGORY_LOOK[video.category];
-  const facts = [formatMinutes(video.durationSec), LEVEL_LABEL[video.level]];
+  const facts = [formatMinutes(lengthSec), LEVEL_LABEL[video.level]];
   return (
     <Touchable
       role="link"

@@ -1,4 +1,5 @@
 import type { Video } from '@coach/core/catalogue/video';
+import type { LengthOf } from '@coach/core/library/lengths';
 import { clamp } from '@coach/core/numbers';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode, Ref } from 'react';
@@ -22,13 +23,14 @@ function useColumns(): number {
 
 interface Props {
   videos: Video[];
+  lengthOf: LengthOf;
   /** Scrolls away with the cards. */
   header: ReactElement;
   empty: ReactElement;
   ref: Ref<LegendListRef>;
 }
 
-export function WorkoutGrid({ videos, header, empty, ref }: Props): ReactNode {
+export function WorkoutGrid({ videos, lengthOf, header, empty, ref }: Props): ReactNode {
   const columns = useColumns();
   return (
     <View style={styles.list}>
@@ -36,6 +38,7 @@ export function WorkoutGrid({ videos, header, empty, ref }: Props): ReactNode {
         ref={ref}
         key={columns}
         data={videos}
+        extraData={lengthOf}
         numColumns={columns}
         keyExtractor={idOf}
         estimatedItemSize={columns === 1 ? 110 : 260}
@@ -48,7 +51,7 @@ export function WorkoutGrid({ videos, header, empty, ref }: Props): ReactNode {
         ListEmptyComponent={empty}
         renderItem={({ item }) => (
           <View style={styles.cell}>
-            <WorkoutCard video={item} sideways={columns === 1} />
+            <WorkoutCard video={item} lengthSec={lengthOf(item)} sideways={columns === 1} />
           </View>
         )}
       />

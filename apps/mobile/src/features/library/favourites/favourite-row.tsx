@@ -32,7 +32,7 @@ function RemoveHint(): ReactNode {
   );
 }
 
-export function FavouriteRow({ video }: { video: Video }): ReactNode {
+export function FavouriteRow({ video, lengthSec }: { video: Video; lengthSec: number }): ReactNode {
   const colors = useColors();
   const { favourite, add, remove } = useFavourite(video.id);
   // A swipe with a mouse ends in a click, which must not open the video.
@@ -55,7 +55,7 @@ export function FavouriteRow({ video }: { video: Video }): ReactNode {
         title={video.title}
         detail={factsLine([
           CATEGORY_LOOK[video.category].label,
-          formatMinutes(video.durationSec),
+          formatMinutes(lengthSec),
           LEVEL_LABEL[video.level],
         ])}
         leading={<VideoThumbnail video={video} size={64} />}

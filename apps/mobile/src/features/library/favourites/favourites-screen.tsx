@@ -7,10 +7,12 @@ import { useCatalogue } from '@/media/catalogue';
 import { useRecords } from '@/store/use-records';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
+import { useLengths } from '../use-lengths';
 import { FavouriteRow } from './favourite-row';
 
 export function FavouritesScreen(): ReactNode {
   const { videoById } = useCatalogue();
+  const lengthOf = useLengths();
   const { bottom } = useSafeAreaInsets();
   const favourites = useRecords((records) => records.favourites);
   // A withdrawn video stays among her favourites unseen, in case it comes back.
@@ -31,12 +33,13 @@ export function FavouritesScreen(): ReactNode {
       ) : (
         <LegendList
           data={videos}
+          extraData={lengthOf}
           keyExtractor={(video) => video.id}
           estimatedItemSize={80}
           // A recycled row would arrive still swiped open.
           recycleItems={false}
           contentContainerStyle={{ paddingBottom: bottom }}
-          renderItem={({ item }) => <FavouriteRow video={item} />}
+          renderItem={({ item }) => <FavouriteRow video={item} lengthSec={lengthOf(item)} />}
         />
       )}
     </Screen>
