@@ -50,6 +50,12 @@ test.each([99.8, 100.2])('a small drift from %d is worked off without a seek', (
   expect(guest.seeks).toBe(0);
 });
 
+test('the time that a play takes to reach her is made up within two seconds', () => {
+  const { guest, run } = pair({ guestSec: 99.7 });
+  expect(run(2000)).toBeLessThan(0.06);
+  expect(guest.seeks).toBe(0);
+});
+
 test('one seek brings her back within a second of a stall', () => {
   const { guest, run, stall } = pair({ seekMs: 300 });
   stall(1200);

@@ -10,8 +10,9 @@ const SAMPLES = 3;
 const DRIFT_SEC = { settled: 0.01, noticed: 0.025, far: 0.4 };
 /** By how much to change the rate, above each drift. */
 const NUDGES = [
-  { above: 0.08, by: 0.1 },
-  { above: 0.04, by: 0.05 },
+  { above: 0.15, by: 0.2 },
+  { above: 0.06, by: 0.1 },
+  { above: 0.035, by: 0.05 },
   { above: 0, by: 0.02 },
 ];
 const LEAD_SEC = { least: 0.45, most: 8, spare: 1.5 };
