@@ -3,8 +3,10 @@ import { isWorkout, type Video } from '@coach/core/catalogue/video';
 import type { Swap } from '@coach/core/cut/timeline';
 import { thumbnailOf } from '@coach/core/playback/download-order';
 import { Image, type ImageStyle } from 'expo-image';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp } from 'react-native';
+import { StyleSheet, View, type StyleProp } from 'react-native';
+import { Icon } from '@/ui/icon';
 import { useCatalogue } from './catalogue';
 import { useFileUri } from './use-file-uri';
 
@@ -16,7 +18,13 @@ interface Framing {
 /** Fills its parent. The words beside it say what it shows, so screen readers pass it by. */
 function Picture({ path, fit = 'contain', style }: Framing & { path: string }): ReactNode {
   const uri = useFileUri(path);
-  if (!uri) return null;
+  if (!uri) {
+    return (
+      <View style={[StyleSheet.absoluteFill, styles.awaited]}>
+        <Icon glyph={PersonStanding} size={32} color="track" />
+      </View>
+    );
+  }
   return (
     <Image
       source={{ uri }}
@@ -55,3 +63,5 @@ export function VideoStill({ video, swaps = [], ...framing }: Framing & Cover): 
   const move = swaps.find((swap) => swap.from === cover)?.to ?? cover;
   return move && <MoveStill move={move} fit={LOW_POSITIONS.includes(move.position) ? 'cover' : 'contain'} {...framing} />;
 }
+
+const styles = StyleSheet.create({ awaited: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,5 +1,6 @@
 import { isWorkout, type Video } from '@coach/core/catalogue/video';
 import type { Swap } from '@coach/core/cut/timeline';
+import { clamp } from '@coach/core/numbers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COVER_RATIO, VideoStill } from '@/media/stills';
@@ -30,6 +31,10 @@ interface Props {
   children?: ReactNode;
 }
 
+/** The coach gives way on a short window, so that Start stays in view. */
+const STILL_HEIGHT = { least: 110, phone: 240, tablet: 280, laptop: 340 };
+const OTHER_HEIGHT = 450;
+
 /** A day at its largest: the coach on her stage, over what matters now. */
 export function Hero({
   label,
@@ -42,7 +47,8 @@ export function Hero({
   action,
   children,
 }: Props): ReactNode {
-  const { size, fontScale } = useLayout();
+  const { size, height, fontScale } = useLayout();
+  const stillHeight = clamp(height - OTHER_HEIGHT, STILL_HEIGHT.least, STILL_HEIGHT[size]);
   const isFilm = video !== undefined && !isWorkout(video);
   return (
     <View style={styles.hero}>
@@ -51,7 +57,7 @@ export function Hero({
           <Text variant="label">{label}</Text>
           {video && <CategoryBadge category={video.category} />}
         </Inline>
-        <View style={[styles.still, !isFilm && styles.coach, size === 'laptop' && styles.tallStill]}>
+        <View style={[styles.still, !isFilm && styles.coach, { height: stillHeight }]}>
           {picture ?? <VideoStill video={video} swaps={swaps} />}
         </View>
         {link && <Touchable role="link" aria-label={link.label} onPress={link.onPress} style={styles.link} />}
@@ -78,9 +84,8 @@ const styles = StyleSheet.create({
   hero: { overflow: 'hidden', borderRadius: RADIUS.panel },
   labels: { zIndex: 1, paddingHorizontal: 16, paddingTop: 16, pointerEvents: 'none' },
   // A still has room to spare above the coach, which the labels share.
-  still: { height: 224, marginTop: -28 },
+  still: { marginTop: -28 },
   coach: { alignSelf: 'center', maxWidth: '100%', aspectRatio: COVER_RATIO },
-  tallStill: { height: 340 },
   link: { position: 'absolute', inset: 4, borderRadius: RADIUS.panel },
   titles: { flexGrow: 100, flexShrink: 1 },
   action: { flexGrow: 1 },

@@ -59,6 +59,7 @@ export function AboutFields({ form: { draft, change, senior } }: { form: Profile
         <Segmented
           label="Fitness level"
           variant="label"
+          columns={3}
           options={LEVEL_OPTIONS}
           value={draft.fitnessLevel}
           onChange={(fitnessLevel) => change({ fitnessLevel })}

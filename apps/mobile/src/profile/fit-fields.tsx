@@ -8,7 +8,6 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { Chip } from '@/ui/chip';
 import { Choice } from '@/ui/choice';
-import { Columns } from '@/ui/columns';
 import { Icon, type Glyph } from '@/ui/icon';
 import { EQUIPMENT_LABEL, LIMIT_LABEL } from '@/ui/labels';
 import { Note } from '@/ui/note';
@@ -30,7 +29,7 @@ export function FitFields({ fit, onChange }: { fit: Fit; onChange: (fit: Fit) =>
   return (
     <Stack gap={24}>
       <Section title="What do you have?">
-        <Columns min={165}>
+        <Stack gap={8}>
           {EQUIPMENT.map((item) => (
             <Choice
               key={item}
@@ -41,7 +40,7 @@ export function FitFields({ fit, onChange }: { fit: Fit; onChange: (fit: Fit) =>
               onPress={() => onChange({ ...fit, equipment: toggled(fit.equipment, item) })}
             />
           ))}
-        </Columns>
+        </Stack>
       </Section>
       <Section title="Anything I should know?">
         <Inline gap={8}>

@@ -7,6 +7,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/icon';
+import { useLayout } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { RADIUS, WIDTH } from '@/ui/tokens';
@@ -22,6 +23,7 @@ const TABS = [
 
 /** Five labels cannot grow further and still share a small phone's width; the platforms' own bars stop too. */
 const MAX_LABEL_SCALE = 1.2;
+const MAX_RAIL_SCALE = 1.8;
 
 export function TabBar({
   rail,
@@ -30,6 +32,8 @@ export function TabBar({
   insets,
 }: BottomTabBarProps & { rail: boolean }): ReactNode {
   const colors = useColors();
+  const { landscape, short } = useLayout();
+  const barTab = [styles.barTab, landscape && short && styles.flatTab];
 
   function open(name: string): void {
     const target = state.routes.find((route) => route.name === name)?.key;
@@ -48,6 +52,11 @@ export function TabBar({
           : { paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
+      {rail && (
+        <Text variant="title" color="brand" style={styles.wordmark}>
+          Coach
+        </Text>
+      )}
       <View role="tablist" aria-label="Sections" style={rail ? styles.railTabs : styles.barTabs}>
         {TABS.map(({ name, label, icon }) => {
           const selected = state.routes[state.index]?.name === name;
@@ -59,7 +68,7 @@ export function TabBar({
               role="tab"
               aria-selected={selected}
               onPress={() => open(name)}
-              style={rail ? [styles.railTab, highlight] : styles.barTab}
+              style={rail ? [styles.railTab, highlight] : barTab}
             >
               <View style={!rail && [styles.pill, highlight]}>
                 <Icon glyph={icon} size={22} color={ink} />
@@ -67,7 +76,7 @@ export function TabBar({
               <Text
                 variant={rail ? 'strong' : 'caption'}
                 color={ink}
-                maxFontSizeMultiplier={rail ? undefined : MAX_LABEL_SCALE}
+                maxFontSizeMultiplier={rail ? MAX_RAIL_SCALE : MAX_LABEL_SCALE}
               >
                 {label}
               </Text>
@@ -83,8 +92,10 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  flatTab: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
   pill: { paddingHorizontal: 17, paddingVertical: 4, borderRadius: RADIUS.pill },
   rail: { width: WIDTH.rail, paddingHorizontal: 16, borderRightWidth: 1 },
+  wordmark: { marginLeft: 14, marginBottom: 24 },
   railTabs: { gap: 4 },
   railTab: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14, borderRadius: RADIUS.pill },
 });

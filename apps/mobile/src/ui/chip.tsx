@@ -37,7 +37,7 @@ export function Chip({
   return (
     <Touchable
       {...(!opensSheet && { role: 'checkbox', 'aria-checked': selected })}
-      style={[styles.chip, { backgroundColor: colors[tint] }, style]}
+      style={[styles.chip, category && styles.category, { backgroundColor: colors[tint] }, style]}
       {...rest}
     >
       {glyph && <Icon glyph={glyph} size={16} color={ink} />}
@@ -60,5 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADIUS.panel,
   },
+  // The four share out a phone's width, so that a tick takes its room from them and starts no new line.
+  category: { flexGrow: 1, paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 });

@@ -56,12 +56,13 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    minHeight: 60,
-    padding: 12,
+    gap: 12,
+    minHeight: 56,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
-  large: { gap: 12, minHeight: 88, padding: 16 },
+  large: { minHeight: 88, paddingVertical: 16 },
   mark: { width: 26, height: 26, alignItems: 'center', justifyContent: 'center' },
 });

@@ -34,8 +34,8 @@ export function Row({
   ...touch
 }: RowProps): ReactNode {
   const ink = danger ? 'danger' : touch.disabled ? 'muted' : 'ink';
-  const { largeText } = useLayout();
-  const isValueBeneath = largeText && typeof value === 'string';
+  const { cramped, largeText } = useLayout();
+  const isValueBeneath = cramped && typeof value === 'string';
   const content = (
     <>
       {!largeText && (icon ? <Icon glyph={icon} color={ink} /> : leading)}

@@ -43,7 +43,7 @@ export function Screen({
   );
   const padding = {
     paddingHorizontal: gutter,
-    paddingTop: hero ? 16 : insets.top + (size === 'phone' ? 12 : 24),
+    paddingTop: hero ? 16 : insets.top + (size === 'phone' || short ? 12 : 24),
     paddingBottom: !scroll ? 0 : foot ? 16 : bottom,
   };
   const body = (

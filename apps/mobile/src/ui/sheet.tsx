@@ -24,7 +24,7 @@ interface Props {
 export function Sheet({ title, subtitle, leading, onClose, children, footer }: Props): ReactNode {
   const colors = useColors('page');
   const insets = useSafeAreaInsets();
-  const { size, short, largeText } = useLayout();
+  const { size, short, cramped } = useLayout();
   const centred = size !== 'phone';
   return (
     <Modal
@@ -60,7 +60,7 @@ export function Sheet({ title, subtitle, leading, onClose, children, footer }: P
           >
             {!centred && <View style={[styles.handle, { backgroundColor: colors.outline }]} />}
             <Inline gap={12} style={styles.header}>
-              {!largeText && leading}
+              {!cramped && leading}
               <Stack grow>
                 <Text variant="title" level={2}>
                   {title}
@@ -93,7 +93,13 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', alignItems: 'center' },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
-  dialog: { width: WIDTH.dialog, marginBottom: 16, paddingTop: 8, borderRadius: RADIUS.panel },
+  dialog: {
+    overflow: 'hidden',
+    width: WIDTH.dialog,
+    marginBottom: 16,
+    paddingTop: 8,
+    borderRadius: RADIUS.panel,
+  },
   handle: { alignSelf: 'center', width: 40, height: 4, marginTop: 8, borderRadius: RADIUS.pill },
   header: { paddingHorizontal: 20, paddingTop: 12, paddingBottom: 8 },
   content: { gap: 12, paddingHorizontal: 20, paddingTop: 4, paddingBottom: 20 },

@@ -25,9 +25,9 @@ const PICTURE = { min: 110, max: 280 };
 
 export function StepHero({ step, steps, picture, onBack }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const { gutter, height } = useLayout();
+  const { gutter, height, size, fontScale } = useLayout();
   const isFocused = useIsFocused();
-  const room = Math.min(height - insets.top - insets.bottom - FORM_HEIGHT, PICTURE.max);
+  const room = Math.min(height - insets.top - insets.bottom - FORM_HEIGHT * fontScale, PICTURE.max);
 
   const bar = (
     <Inline gap={16} style={[styles.bar, { marginTop: insets.top + 12, marginHorizontal: gutter }]}>
@@ -43,7 +43,7 @@ export function StepHero({ step, steps, picture, onBack }: Props): ReactNode {
 
   if (picture === undefined || room < PICTURE.min) return bar;
   return (
-    <Stage style={styles.stage}>
+    <Stage style={size === 'phone' ? styles.stage : styles.card}>
       {isFocused && <StatusBar style="dark" />}
       {bar}
       <Image source={picture} alt="" accessibilityLabel="" contentFit="contain" style={{ height: room }} />
@@ -53,5 +53,6 @@ export function StepHero({ step, steps, picture, onBack }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { minHeight: TOUCH_TARGET },
+  card: { marginTop: 12, borderRadius: RADIUS.panel },
   stage: { borderBottomLeftRadius: RADIUS.panel, borderBottomRightRadius: RADIUS.panel },
 });

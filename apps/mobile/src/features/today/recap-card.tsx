@@ -43,7 +43,7 @@ export function RecapCard({
         {words.title}
       </Text>
       <Text color="muted">{summary}</Text>
-      <Columns min={120}>
+      <Columns min={112}>
         <Stat label="Workouts done" value={done} unit={` of ${planned}`} />
         <Stat label="Minutes moved" value={minutes} />
       </Columns>

@@ -10,7 +10,7 @@ import { Button } from '@/ui/button';
 import { CATEGORY_LOOK } from '@/ui/category';
 import { Chip } from '@/ui/chip';
 import { LEVEL_LABEL } from '@/ui/labels';
-import { Inline, Stack } from '@/ui/stack';
+import { Inline } from '@/ui/stack';
 import { ChoiceChip } from './choice-chip';
 
 const DURATION_LABEL: Record<DurationBand, string> = {
@@ -30,7 +30,7 @@ export function FilterChips({ filters, onChange, onClear }: Props): ReactNode {
   const hasLimits = useRecords(({ fit }) => fit.limits.length > 0);
   const { categories, suitsHer = false } = filters;
   return (
-    <Stack gap={8} role="group" aria-label="Filters">
+    <Inline wrap gap={8} role="group" aria-label="Filters">
       <Inline wrap gap={8} style={styles.categories}>
         {CATEGORIES.map((category) => (
           <Chip
@@ -39,11 +39,10 @@ export function FilterChips({ filters, onChange, onClear }: Props): ReactNode {
             category={category}
             selected={categories.includes(category)}
             onPress={() => onChange({ ...filters, categories: toggled(categories, category) })}
-            style={styles.category}
           />
         ))}
       </Inline>
-      <Inline wrap gap={8}>
+      <Inline wrap gap={8} style={styles.others}>
         <ChoiceChip
           name="Duration"
           icon={Clock}
@@ -69,12 +68,11 @@ export function FilterChips({ filters, onChange, onClear }: Props): ReactNode {
         )}
         {onClear && <Button variant="quiet" label="Clear filters" onPress={onClear} />}
       </Inline>
-    </Stack>
+    </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  categories: { maxWidth: 400 },
-  // The four share out a phone's width, so that a tick takes its room from them and starts no new line.
-  category: { flexGrow: 1, paddingHorizontal: 6 },
+  categories: { width: '100%', maxWidth: 400 },
+  others: { maxWidth: '100%' },
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { getCatalogue } from '@/media/catalogue';
 import { Field } from '@/ui/field';
 import { IconButton } from '@/ui/icon-button';
+import { useLayout } from '@/ui/layout';
 
 interface Props {
   query: string;
@@ -12,11 +13,12 @@ interface Props {
 }
 
 export function SearchField({ query, onChange }: Props): ReactNode {
+  const { largeText } = useLayout();
   return (
     <Field
       labelHidden
       label="Search workouts or moves"
-      placeholder="Search workouts or moves"
+      placeholder={largeText ? 'Search' : 'Search workouts or moves'}
       role="searchbox"
       icon={Search}
       autoCapitalize="none"
