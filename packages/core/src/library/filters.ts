@@ -3,6 +3,7 @@ import type { Category, Level } from '../catalogue/terms';
 import type { Video } from '../catalogue/video';
 import { suitabilityOf } from '../cut/suitability';
 import type { Fit } from '../profile/fit';
+import { withStillsApart } from './covers';
 import type { LengthOf } from './lengths';
 import { searchVideos } from './search';
 
@@ -34,11 +35,12 @@ function bandOf(lengthSec: number): DurationBand {
 
 export function filterVideos(catalogue: Catalogue, filters: Filters, fit: Fit, lengthOf: LengthOf): Video[] {
   const { query, categories, duration, level, suitsHer } = filters;
-  return searchVideos(catalogue, query).filter(
+  const videos = searchVideos(catalogue, query).filter(
     (video) =>
       (categories.length === 0 || categories.includes(video.category)) &&
       (!level || video.level === level) &&
       (!duration || bandOf(lengthOf(video)) === duration) &&
       (!suitsHer || suitabilityOf(video, catalogue.moveById, fit).suits),
   );
+  return withStillsApart(videos, catalogue.moveById);
 }

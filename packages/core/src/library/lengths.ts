@@ -18,13 +18,13 @@ export function lengthsOn(
   catalogue: Catalogue,
   fit: Fit,
 ): LengthOf {
-  const planned = new Map<Video, number>();
+  const planned = new Map<string, number>();
   for (const { videoId = '' } of currentSchedule(plans)?.days ?? []) {
     const video = catalogue.videoById.get(videoId);
     const match = dayFor(plans, videoId, today);
     if (!video || !isWorkout(video) || match?.ask !== false) continue;
     const targets = targetsOf(match.schedule.plan, match.day, fit);
-    planned.set(video, cut(video, catalogue, { fit, targets }).durationSec);
+    planned.set(videoId, cut(video, catalogue, { fit, targets }).durationSec);
   }
-  return (video) => planned.get(video) ?? video.durationSec;
+  return (video) => planned.get(video.id) ?? video.durationSec;
 }
