@@ -48,6 +48,12 @@ describe('narrator', () => {
     });
   });
 
+  it('says when the workout is over', () => {
+    const speechAt = narrator(timeline);
+    const texts = [5, 4, 3, 2, 1].flatMap((leftSec) => speechAt(timeline.durationSec - leftSec).texts);
+    expect(texts.at(-1)).toBe('That’s it. Well done.');
+  });
+
   it('does not repeat itself when a live session nudges the video back', () => {
     const speechAt = narrator(timeline);
     speechAt(counted.startSec - 1);

@@ -45,10 +45,12 @@ function linesDuring({ move, startSec, durationSec }: Segment): Line[] {
 }
 
 function linesOf(timeline: Timeline): Line[] {
-  return movesOf(timeline).flatMap((segment, i, moves) => [
+  const lines = movesOf(timeline).flatMap((segment, i, moves) => [
     ...linesBefore(segment, moves[i - 1]),
     ...linesDuring(segment),
   ]);
+  // She may be resting with her eyes closed, and the voice stops when the video does.
+  return [...lines, { atSec: timeline.durationSec - READY_SEC, text: 'That’s it. Well done.' }];
 }
 
 /** Tells her where she is, when she arrives other than by playing. */
