@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 /** A flag is present or absent. */
-export type VideoQuery = { day?: string; easier?: '1'; shorter?: '1'; resume?: '1' };
+type VideoQuery = { day?: string; easier?: '1'; shorter?: '1'; resume?: '1' };
 
 /**
  * The address of a screen about one video. The id goes after the #, which a browser keeps to itself when it

@@ -1,5 +1,4 @@
-import { clipPath, type Move } from '@coach/core/catalogue/move';
-import { clipsOfMove } from '@coach/core/playback/download-order';
+import { clipPath, clipsOfMove, type Move } from '@coach/core/catalogue/move';
 import { segmentAt } from '@coach/core/playback/moment';
 import { useDownloadProgress } from '@/media/downloads';
 import { usePlaybackState, type Playback } from './use-playback';

@@ -1,7 +1,7 @@
 import type { Timeline } from '@coach/core/cut/timeline';
 import type { Download } from '@coach/core/playback/download-order';
 
-export interface CatalogueCopy {
+interface CatalogueCopy {
   json: string;
   etag: string | null;
 }

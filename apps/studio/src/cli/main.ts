@@ -3,7 +3,7 @@ import { argv } from 'node:process';
 interface Command {
   usage: string;
   /** Loaded on demand: the commands that draw the coach take seconds to start. */
-  load: () => Promise<{ run: (args: string[]) => Promise<void> }>;
+  load: () => Promise<{ run: (args: string[]) => Promise<void> | void }>;
 }
 
 const COMMANDS: Record<string, Command> = {

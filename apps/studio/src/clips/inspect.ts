@@ -3,7 +3,7 @@ import { FPS } from '@coach/core/catalogue/move';
 import { BufferSource, EncodedPacketSink, Input, MP4, type EncodedPacket } from 'mediabunny';
 import { CLIP_SIDE } from './format';
 
-export interface ClipFacts {
+interface ClipFacts {
   frames: number;
   /** The decoder's settings (SPS and PPS) in hex. A joined video has room for only one set. */
   parameterSets: string;

@@ -1,7 +1,7 @@
 /** `renders.json`: what has been rendered, and from what. It is saved after each move, so a run can resume. */
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { clipPath, moveSchema, stillPath, type Clip } from '@coach/core/catalogue/move';
+import { clipPath, clipsOfMove, moveSchema, stillPath } from '@coach/core/catalogue/move';
 import { z } from 'zod';
 import { writeWhole } from '../write-whole';
 
@@ -30,12 +30,8 @@ export function writeLedger(mediaDir: string, ledger: Ledger): void {
   writeWhole(ledgerPath(mediaDir), `{\n${lines.sort().join(',\n')}\n}\n`);
 }
 
-export function clipsOf({ take, otherSide }: Recording): Clip[] {
-  return [take.enter, take.loop, otherSide?.enter, otherSide?.loop].filter((clip) => clip !== undefined);
-}
-
 /** Paths within the media store. */
 export function filesOf(recording: Recording): string[] {
-  const clips = clipsOf(recording).map(clipPath);
+  const clips = clipsOfMove(recording).map(clipPath);
   return recording.still ? [...clips, stillPath(recording.still)] : clips;
 }

@@ -1,12 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { clipPath, FPS, movesFileSchema, stillPath } from '@coach/core/catalogue/move';
+import { clipPath, clipsOfMove, FPS, movesFileSchema, stillPath } from '@coach/core/catalogue/move';
 import { MEDIA_DIR } from '@coach/core/test/media';
 import { describe, expect, it } from 'vitest';
 import { selectIds } from '../moves/load';
 import { assetOf } from './asset';
 import { inspectClip } from './inspect';
-import { clipsOf, filesOf, readLedger } from './ledger';
+import { filesOf, readLedger } from './ledger';
 import { movesFileOf } from './publish';
 import { staleIds } from './render-moves';
 
@@ -40,7 +40,7 @@ describe('the committed media', () => {
 
   it('holds clips that match the list and can all be joined', async () => {
     const decoderSettings = new Set<string>();
-    for (const clip of [...ledger.values()].flatMap(clipsOf)) {
+    for (const clip of [...ledger.values()].flatMap(clipsOfMove)) {
       const file = read(clipPath(clip));
       const { frames, parameterSets } = await inspectClip(file);
       expect({ ...assetOf(file), frames }).toEqual(clip);

@@ -35,22 +35,22 @@ test('every recipe composes, and the same way each time', () => {
   expect(compose(firsts, [], table)).toEqual(workouts);
 });
 
-test('composing again adds what is missing and leaves every record as it was', async () => {
+test('composing again adds what is missing and leaves every record as it was', () => {
   const [edited, ...others] = shipped.filter(({ id }) => id !== 'walk-i40a');
   const kept = [TYPED_BY_HAND, { ...edited, title: 'A Better Title' }, ...others];
   writeRecords(file, kept);
 
-  await run(['--media', media]);
+  run(['--media', media]);
 
   const after = readRecords(file);
   expect(JSON.stringify(after.slice(0, -1))).toBe(JSON.stringify(kept));
   expect(after.at(-1)).toMatchObject({ id: 'walk-i40a', level: 'intermediate', durationSec: 2400 });
 });
 
-test('a mistake in the file is named, and the file is not touched', async () => {
+test('a mistake in the file is named, and the file is not touched', () => {
   const text = JSON.stringify([{ ...TYPED_BY_HAND, level: 'expert' }]);
   writeFileSync(file, text);
-  await expect(async () => run(['--media', media])).rejects.toThrow('Record 1 ("garden"), level');
+  expect(() => run(['--media', media])).toThrow('Record 1 ("garden"), level');
   expect(readFileSync(file, 'utf8')).toBe(text);
 });
 

@@ -17,12 +17,11 @@ function videoOf(record: object, index: number): Video {
 }
 
 /** Adds the workouts that the recipes call for to the catalogue file, after the records that it has. */
-export function run(args: string[]): Promise<void> {
+export function run(args: string[]): void {
   const { values } = parseArgs({ args, options: { media: { type: 'string' } } });
   const file = catalogueFileIn(mediaDirOf(values.media));
   const records = existsSync(file) ? readRecords(file) : [];
   const added = compose(ORDERS, records.map(videoOf), readMoveTable());
   if (added.length > 0) writeRecords(file, [...records, ...added]);
   console.log(`Kept ${records.length} records and added ${added.length}.`);
-  return Promise.resolve();
 }

@@ -3,7 +3,7 @@ import { isWorkout } from '@coach/core/catalogue/video';
 import { checkedVideos, mediaDirOf } from './media-folder';
 
 /** Shows each filmed video as the server understands it, or names every mistake. */
-export function run(args: string[]): Promise<void> {
+export function run(args: string[]): void {
   const { values } = parseArgs({ args, options: { media: { type: 'string' } } });
   const videos = checkedVideos(mediaDirOf(values.media));
   const films = videos.filter((video) => !isWorkout(video));
@@ -13,5 +13,4 @@ export function run(args: string[]): Promise<void> {
     console.log(`  needs ${equipment.join(', ') || 'nothing'}; suits ${suits.join(', ') || 'no limits'}`);
   }
   console.log(`No mistakes: ${videos.length - films.length} animated, ${films.length} filmed.`);
-  return Promise.resolve();
 }

@@ -83,7 +83,7 @@ test('converts, measures and lists a film, and leaves her other records alone', 
   expect(fileAt(record.thumbUrl).toString('hex', 0, 2)).toBe('ffd8');
   expect(readRecords(catalogueFileIn(media))).toEqual([TYPED_BY_HAND, record]);
 
-  await checkCatalogue(['--media', media]);
+  checkCatalogue(['--media', media]);
   expect(printed).toHaveBeenLastCalledWith('No mistakes: 0 animated, 2 filmed.');
 });
 

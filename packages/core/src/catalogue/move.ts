@@ -102,6 +102,10 @@ export const moveSchema = moveFactsSchema.extend({
 });
 export type Move = z.infer<typeof moveSchema>;
 
+export function clipsOfMove({ take, otherSide }: Pick<Move, 'take' | 'otherSide'>): Clip[] {
+  return [take.enter, take.loop, otherSide?.enter, otherSide?.loop].filter((clip) => clip !== undefined);
+}
+
 /** The contents of `media/moves.json`. */
 export const movesFileSchema = z.object({
   moves: z.array(moveSchema),

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { shippedCatalogue } from '../../test/media';
-import { clipPath, stillPath } from '../catalogue/move';
+import { clipPath, clipsOfMove, stillPath } from '../catalogue/move';
 import type { Script } from '../catalogue/script';
 import { seededRandom, shuffled } from '../random';
-import { clipsOfMove, downloadedShare, downloadOrder, filmOf, thumbnailOf } from './download-order';
+import { downloadedShare, downloadOrder, filmOf, thumbnailOf } from './download-order';
 
 const catalogue = shippedCatalogue();
 const film = {

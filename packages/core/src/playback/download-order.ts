@@ -1,5 +1,5 @@
 import type { CatalogueData } from '../catalogue/catalogue';
-import { clipPath, stillPath, type Clip, type Move, type Still } from '../catalogue/move';
+import { clipPath, clipsOfMove, stillPath, type Clip, type Move, type Still } from '../catalogue/move';
 import { isWorkout, type Video } from '../catalogue/video';
 import { sumOf } from '../numbers';
 import { hashText } from '../random';
@@ -39,10 +39,6 @@ function mostUsedFirst({ moves, videos }: CatalogueData): Move[] {
   }
   const usesOf = (move: Move): number => uses.get(move.id) ?? 0;
   return [...moves].sort((a, b) => usesOf(b) - usesOf(a) || (a.id < b.id ? -1 : 1));
-}
-
-export function clipsOfMove({ take, otherSide }: Move): Clip[] {
-  return [take.enter, take.loop, otherSide?.enter, otherSide?.loop].filter((clip) => clip !== undefined);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { clipPath } from '../catalogue/move';
 import { clipsOf } from '../cut/clips';
 import type { Timeline } from '../cut/timeline';
+import { remembered } from '../remembered';
 import { indexClip } from './clip-index';
 import { entryFor, stitch } from './stitch';
 
@@ -21,11 +22,8 @@ export async function stitchParts(
 
   const files = new Map(clips);
   const parts = new Map<string, Bytes>();
-  const frames = ranges.map(({ clip, start, end }) => {
-    const key = `${clip.md5} ${end}`;
-    const part = parts.get(key) ?? entryFor(clip, files).subarray(start, end);
-    parts.set(key, part);
-    return part;
-  });
+  const frames = ranges.map(({ clip, start, end }) =>
+    remembered(parts, `${clip.md5} ${end}`, () => entryFor(clip, files).subarray(start, end)),
+  );
   return [header, ...frames];
 }

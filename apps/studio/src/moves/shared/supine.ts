@@ -1,14 +1,14 @@
 /** Lying on her back, with her feet towards the front. */
 import type { Foot, Hand, Pose } from '../../motion/types';
 
-export const ARMS_BY_SIDES: Hand = {
+const ARMS_BY_SIDES: Hand = {
   aim: [0.22, 0, 1],
   rests: true,
   elbow: [1, -0.2, 0],
   palm: 'down',
   curl: 0.05,
 };
-export const ARMS_TO_CEILING: Hand = { aim: [0.02, 1, 0.03], elbow: [0.4, 0, 1], palm: 'in', curl: 0.08 };
+const ARMS_TO_CEILING: Hand = { aim: [0.02, 1, 0.03], elbow: [0.4, 0, 1], palm: 'in', curl: 0.08 };
 export const armsPastEars = (lift: number): Hand => ({
   aim: [0.08, lift, -1],
   elbow: [0.6, 1, 0],
