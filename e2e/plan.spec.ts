@@ -1,3 +1,4 @@
+import { withOpenPace } from '@coach/core/plan/pace';
 import type { Records } from '@coach/core/records/records';
 import { shippedCatalogue } from '@coach/core/test/media';
 import { aSchedule } from '@coach/core/test/plans';
@@ -10,8 +11,8 @@ import { expect, test } from './support/test';
 const catalogue = shippedCatalogue();
 /** Strength on Monday 4 January, cardio on Tuesday, and strength on Thursday and Saturday. */
 const schedule = aSchedule(catalogue);
-const titleOn = (index: number) =>
-  catalogue.videoById.get(schedule.days[index].videoId ?? '')?.title ?? 'Rest day';
+const videoOn = (index: number) => catalogue.videoById.get(schedule.days[index].videoId ?? '');
+const titleOn = (index: number) => videoOn(index)?.title ?? 'Rest day';
 
 async function open(page: Page, path: string, records: Partial<Records> = {}) {
   await page.clock.install({ time: '2027-01-04T09:00:00Z' });
@@ -71,6 +72,41 @@ test('Today shows the length that Shorter and Easier give, and starts that cut',
       planDayId: id,
       cut: { easier: true, shorter: true, targets: { sets: targetSets, reps: targetReps } },
     });
+});
+
+test('Easier and Shorter hold when she looks inside the workout first', async ({ page }) => {
+  await open(page, '/');
+  await page.getByRole('checkbox', { name: 'Easier today' }).check();
+  await page.getByRole('checkbox', { name: 'Shorter today' }).check();
+  const minutes = parseInt(await page.getByText(/^\d+ min · Intermediate/).innerText());
+  await page.getByRole('link', { name: `About ${titleOn(0)}` }).click();
+  await expect(page.getByText(`${minutes} min`, { exact: true })).toBeVisible();
+  await expect(page.getByText('swapped for an easier day')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Start' }).click();
+  await expect.poll(async () => (await readRecords(page)).checkpoint?.cut.shorter).toBe(true);
+});
+
+test('a later day’s page has the length on its card, and lets her move it to today', async ({ page }) => {
+  const plan = withOpenPace(schedule.plan, { tenths: 13, levelShift: 0, reason: 'new_plan' });
+  await open(page, '/plan', { plans: [{ ...schedule, plan }] });
+  const card = dayCards(page).nth(3).getByRole('button').first();
+  await expect(card).not.toContainText(`${Number(videoOn(3)?.durationSec) / 60} min`);
+  const length = await card.getByText(/^\d+ min$/).innerText();
+  await card.click();
+  await expect(page.getByText('Planned for Thursday 7 January')).toBeVisible();
+  await expect(page.getByText(length, { exact: true }).filter({ visible: true })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Move to today' }).click();
+  await expect(page.getByRole('link', { name: `About ${titleOn(3)}` })).toBeVisible();
+});
+
+test('a workout beyond her caps says so on its page', async ({ page }) => {
+  const [{ id }] = catalogue.videos.filter(
+    ({ level, durationSec }) => level === 'advanced' && durationSec === 3600,
+  );
+  await open(page, `/video#${id}`, { fit: { equipment: [], limits: ['pregnant'] } });
+  await expect(page.getByText('this is harder and longer than I’d plan for you')).toBeVisible();
 });
 
 test('with no plan, Today leads to Onboarding, and offline a friend needs internet', async ({

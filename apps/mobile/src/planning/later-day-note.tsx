@@ -1,6 +1,7 @@
 import { longDate } from '@coach/core/calendar/format';
 import { moveTargets } from '@coach/core/plan/edits';
 import type { PlanDay } from '@coach/core/plan/plan';
+import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 import { Note } from '@/ui/note';
@@ -18,12 +19,14 @@ export function LaterDayNote({ day }: { day: PlanDay }): ReactNode {
 
   const targets = targetsLabel(day);
   const to = moveTargets(schedule, day, today).find(({ date }) => date === today);
-  const move = to && {
-    label: 'Move to today',
-    onPress: () => editDay(day, { type: 'move', toDayId: to.id }),
-  };
+
+  function moveTo({ id }: PlanDay): void {
+    editDay(day, { type: 'move', toDayId: id });
+    router.dismissTo('/');
+  }
+
   return (
-    <Note icon={Calendar} action={move}>
+    <Note icon={Calendar} action={to && { label: 'Move to today', onPress: () => moveTo(to) }}>
       {`Planned for ${longDate(day.date)}${targets ? `, with ${targets}` : ''}.`}
     </Note>
   );

@@ -16,7 +16,7 @@ export function usePlanKeeper(): void {
   );
   const date = useClock((now) => planDate(now, underWay));
 
-  // Before the screen is drawn, so that she never glimpses last week's plan.
+  // Before the screen is drawn, so that a new date and the plan that it brings appear together.
   useLayoutEffect(() => {
     change((records) => ({
       plans: plansSettled(records.plans, records.logs, date, { ...fitting, fit: records.fit }),

@@ -19,7 +19,7 @@ export function useRoutedCut(): RoutedCut {
   const schedule = useSchedule();
   const fit = useRecords((records) => records.fit);
   const day =
-    usePlannedDay(videoId, dayId)?.day ??
+    usePlannedDay(videoId, dayId) ??
     schedule?.days.find((each) => each.id === dayId && each.videoId === videoId);
 
   return useMemo(() => {

@@ -4,42 +4,51 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/ui/chip';
 import { RowGroup } from '@/ui/row-group';
 import { Section } from '@/ui/section';
-import { Segmented, type Segment } from '@/ui/segmented';
+import { Segmented } from '@/ui/segmented';
 import { Inline, Stack } from '@/ui/stack';
 import { SwitchRow } from '@/ui/switch-row';
 import { toggled } from './toggled';
 import type { ProfileForm } from './use-profile-form';
 
-const numbered = (values: number[]): Segment<number>[] =>
-  values.map((value) => ({ value, label: String(value) }));
-const DAYS = numbered([2, 3, 4, 5, 6]);
-/** The lengths that workouts come in: any answer between two of them would give the same plan as one. */
-const MINUTES = numbered([10, 15, 20, 25, 30, 40, 50, 60]);
+const DAYS = [2, 3, 4, 5, 6];
+/** The lengths that workouts come in. */
+const MINUTES = [10, 15, 20, 25, 30, 40, 50, 60];
+
+interface NumberProps {
+  label: string;
+  among: number[];
+  columns: number;
+  value: number;
+  onChange: (value: number) => void;
+}
+
+function NumberChoice({ among, ...choice }: NumberProps): ReactNode {
+  const options = among.map((value) => ({ value, label: String(value) }));
+  return (
+    <Section title={choice.label}>
+      <Segmented variant="heading" options={options} {...choice} />
+    </Section>
+  );
+}
 
 export function ScheduleFields({ form: { draft, change } }: { form: ProfileForm }): ReactNode {
   const { weekdays } = draft;
   return (
     <Stack gap={24}>
-      <Section title="Days per week">
-        <Segmented
-          label="Days per week"
-          variant="heading"
-          columns={5}
-          options={DAYS}
-          value={draft.daysPerWeek}
-          onChange={(daysPerWeek) => change({ daysPerWeek })}
-        />
-      </Section>
-      <Section title="Minutes per session">
-        <Segmented
-          label="Minutes per session"
-          variant="heading"
-          columns={4}
-          options={MINUTES}
-          value={draft.minutesPerSession}
-          onChange={(minutesPerSession) => change({ minutesPerSession })}
-        />
-      </Section>
+      <NumberChoice
+        label="Days per week"
+        among={DAYS}
+        columns={5}
+        value={draft.daysPerWeek}
+        onChange={(daysPerWeek) => change({ daysPerWeek })}
+      />
+      <NumberChoice
+        label="Minutes per session"
+        among={MINUTES}
+        columns={4}
+        value={draft.minutesPerSession}
+        onChange={(minutesPerSession) => change({ minutesPerSession })}
+      />
       <Stack gap={12}>
         <RowGroup>
           <SwitchRow

@@ -15,7 +15,7 @@ import { Text } from '@/ui/text';
 /** The second pane, on wide windows. */
 export function DayPreview({ plan, day }: { plan: Plan; day: PlanDay }): ReactNode {
   const { title, video, length, log } = useDayWorkout(plan, day);
-  const countsNow = usePlannedDay(day.videoId ?? '', day.id)?.day.id === day.id;
+  const countsNow = usePlannedDay(day.videoId ?? '', day.id)?.id === day.id;
   const startLabel = day.status === 'missed' ? 'Make it up' : 'Start';
   return (
     <Stack grow>

@@ -44,8 +44,10 @@ function tally<Reason extends Swap['reason']>(
 export function SwapNotes({ swaps }: { swaps: Swap[] }): ReactNode {
   const limits = tally(swaps, LIMITS);
   const equipment = tally(swaps, EQUIPMENT);
+  const easier = tally(swaps, ['easier']);
   return (
     <>
+      {easier.reasons.length > 0 && <Note icon={Repeat}>{`${easier.count} swapped for an easier day.`}</Note>}
       {limits.reasons.length > 0 && (
         <Note icon={Repeat}>{`${limits.count} swapped ${forLimits(limits.reasons)}.`}</Note>
       )}
