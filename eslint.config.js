@@ -97,5 +97,6 @@ export default defineConfig([
   },
   // Playwright reads a fixture's needs from its first parameter, even when it has none.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
+  { files: ['apps/mobile/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['apps/mobile/test/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
 ]);

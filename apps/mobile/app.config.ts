@@ -2,15 +2,15 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 type Config = Partial<ExpoConfig>;
 
-const { EAS_BUILD_PROFILE, EXPO_PUBLIC_SERVER_URL, SENTRY_ORG, SENTRY_PROJECT } = process.env;
-
 /** Phones verify links, and release builds connect, only over HTTPS. */
 function secureHost(): string | undefined {
-  const server = EXPO_PUBLIC_SERVER_URL ? URL.parse(EXPO_PUBLIC_SERVER_URL) : undefined;
+  const address = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+  const profile = process.env.EAS_BUILD_PROFILE;
+  const server = URL.parse(address);
   if (server?.protocol === 'https:') return server.hostname;
-  if (EAS_BUILD_PROFILE === 'preview' || EAS_BUILD_PROFILE === 'production')
-    throw new Error(`A ${EAS_BUILD_PROFILE} build needs an https:// address in EXPO_PUBLIC_SERVER_URL`);
-  if (server !== undefined && server?.protocol !== 'http:')
+  if (profile === 'preview' || profile === 'production')
+    throw new Error(`A ${profile} build needs an https:// address in EXPO_PUBLIC_SERVER_URL`);
+  if (address && server?.protocol !== 'http:')
     throw new Error('EXPO_PUBLIC_SERVER_URL must be an address such as https://coach.example.com');
 }
 
@@ -30,9 +30,9 @@ function withInviteLinks(config: Config): Config {
 }
 
 function withSourceMapUpload(config: Config): Config {
-  if (!SENTRY_ORG || !SENTRY_PROJECT) return config;
-  const project = { organization: SENTRY_ORG, project: SENTRY_PROJECT };
-  return { ...config, plugins: [...(config.plugins ?? []), ['@sentry/react-native/expo', project]] };
+  const sentry = { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT };
+  if (!sentry.organization || !sentry.project) return config;
+  return { ...config, plugins: [...(config.plugins ?? []), ['@sentry/react-native/expo', sentry]] };
 }
 
 /** Adds to app.json what depends on the build's settings. */

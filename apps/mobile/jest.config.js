@@ -41,4 +41,8 @@ const nativeConfig = {
 // Expo's own fetch is native code. Without it the tests have Node's.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-module.exports = { testTimeout: 180_000, projects: [project('ios'), project('android'), nativeConfig] };
+module.exports = {
+  maxWorkers: '100%',
+  testTimeout: 180_000,
+  projects: [project('ios'), project('android'), nativeConfig],
+};
