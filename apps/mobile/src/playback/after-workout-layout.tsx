@@ -56,9 +56,18 @@ export function AfterWorkoutLayout({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           bounces={false}
-          contentContainerStyle={[styles.tall, size !== 'phone' && styles.column]}
+          contentContainerStyle={[
+            styles.tall,
+            size !== 'phone' && styles.column,
+            size === 'laptop' && styles.split,
+          ]}
         >
-          <Surface tone="deep" padding={24} gap={8} style={[styles.hero, size === 'phone' && styles.tall]}>
+          <Surface
+            tone="deep"
+            padding={24}
+            gap={8}
+            style={[styles.hero, size === 'phone' && styles.tall, size === 'laptop' && styles.fill]}
+          >
             {onResume && (
               <IconButton icon={ArrowLeft} label="Back to workout" onPress={onResume} style={styles.back} />
             )}
@@ -76,7 +85,11 @@ export function AfterWorkoutLayout({
             {!isPinned && foot}
           </View>
         </ScrollView>
-        {isPinned && <View style={{ backgroundColor: colors.card }}>{foot}</View>}
+        {isPinned && (
+          <View style={[styles.pinned, { backgroundColor: colors.card, borderColor: colors.line }]}>
+            {foot}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </Page>
   );
@@ -86,11 +99,13 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   tall: { flexGrow: 1 },
   column: { alignSelf: 'center', justifyContent: 'center', width: WIDTH.dialog, paddingBottom: 24 },
+  split: { flexDirection: 'row', alignItems: 'center', gap: 24, width: 2 * WIDTH.dialog, paddingTop: 24 },
   hero: { alignItems: 'center', justifyContent: 'center', minHeight: 200 },
   back: { position: 'absolute', top: 12, left: 20 },
   leave: { position: 'absolute', top: 12, right: 20 },
   sheet: { borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
-  dialog: { borderRadius: RADIUS.panel },
+  dialog: { width: WIDTH.dialog, borderRadius: RADIUS.panel },
   form: { paddingHorizontal: 20, paddingTop: 24, paddingBottom: 8 },
+  pinned: { borderTopWidth: 1 },
   footer: { paddingHorizontal: 20, paddingTop: 12 },
 });

@@ -99,7 +99,7 @@ export function AfterWorkout({ checkpoint, video, durationSec, onResume }: Props
       {isLeaving && (
         <ConfirmSheet
           title="Leave without saving?"
-          message="This workout will not be in your history."
+          message="This workout won’t be in your history."
           confirmLabel="Discard workout"
           danger
           onConfirm={discard}

@@ -1,7 +1,7 @@
 import { clamp } from '@coach/core/numbers';
 import { captionsOf } from '@coach/core/playback/captions';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import { formatCountdown, plural } from '@/ui/format';
 import { Inline } from '@/ui/stack';
 import { TYPE } from '@/ui/tokens';
@@ -27,9 +27,13 @@ export function Readout({ playback, compact }: Props): ReactNode {
   const moment = useMoment(playback);
   const { title, hint } = moment ? captionsOf(moment) : { title: playback.video.title, hint: '' };
   const isResting = moment?.segment.kind === 'rest';
-  const toFit = (fullWidth: number): number => clamp(width / (fullWidth * typeScale), SMALLEST, 1);
-  // Lines keep their full height, so that the stage does not jump from one move to the next.
-  const fullLine = (variant: 'move' | 'cue') => ({ lineHeight: (TYPE[variant].lineHeight ?? 0) * typeScale });
+
+  // A shrunken line is padded to its full height, so that the stage does not jump from one move to the next.
+  function fitted(variant: 'move' | 'cue', fullWidth: number): { shrink: number; style: TextStyle } {
+    const shrink = clamp(width / (fullWidth * typeScale), SMALLEST, 1);
+    const lostHeight = (1 - shrink) * (TYPE[variant].lineHeight ?? 0) * typeScale;
+    return { shrink, style: { paddingVertical: lostHeight / 2 } };
+  }
 
   return (
     <View>
@@ -52,8 +56,7 @@ export function Readout({ playback, compact }: Props): ReactNode {
         level={1}
         aria-live="polite"
 
-        shrink={toFit(title.length * NAME_WIDTH_PER_LETTER)}
-        style={fullLine('move')}
+        {...fitted('move', title.length * NAME_WIDTH_PER_LETTER)}
       >
         {title}
       </PanelText>
@@ -61,8 +64,7 @@ export function Readout({ playback, compact }: Props): ReactNode {
         <PanelText
           variant="cue"
           color={isResting ? 'muted' : 'accent'}
-          shrink={compact ? SMALLEST : toFit(hint.length * CUE_WIDTH_PER_LETTER)}
-          style={!compact && fullLine('cue')}
+          {...(compact ? { shrink: SMALLEST } : fitted('cue', hint.length * CUE_WIDTH_PER_LETTER))}
         >
           {hint}
         </PanelText>

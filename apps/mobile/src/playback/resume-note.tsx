@@ -18,7 +18,7 @@ export function ResumeNote(): ReactNode {
   if (checkpoint.stopped || !video) {
     return (
       <Note icon={NotebookPen} action={{ label: 'Log it', onPress }}>
-        {video?.title ?? 'Your last workout'} is not logged yet.
+        {video?.title ?? 'Your last workout'} isn’t logged yet.
       </Note>
     );
   }

@@ -22,7 +22,7 @@ export function UnfinishedWorkout({ checkpoint, onOpen, onDiscard }: Props): Rea
       <EmptyState
         icon={CirclePause}
         title="One workout is still open"
-        message={`You did ${formatMinutes(checkpoint.playedSec)} of ${video?.title ?? 'it'}, and it is not logged yet.`}
+        message={`You did ${formatMinutes(checkpoint.playedSec)} of ${video?.title ?? 'it'}, and it isn’t logged yet.`}
       >
         {canResume && <Button label="Resume" onPress={() => onOpen(checkpoint)} />}
         <Button

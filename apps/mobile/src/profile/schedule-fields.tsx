@@ -14,6 +14,9 @@ const DAYS = [2, 3, 4, 5, 6];
 /** The lengths that workouts come in. */
 const MINUTES = [10, 15, 20, 25, 30, 40, 50, 60];
 
+/** Room for the tick, so that choosing a day does not move the next from under her thumb. */
+const WEEKDAY_WIDTH = 80;
+
 interface NumberProps {
   label: string;
   among: number[];
@@ -70,6 +73,7 @@ export function ScheduleFields({ form: { draft, change } }: { form: ProfileForm 
                 key={weekday}
                 label={shortWeekdayName(weekday)}
                 aria-label={weekdayName(weekday)}
+                style={{ minWidth: WEEKDAY_WIDTH }}
                 selected={weekdays.includes(weekday)}
                 onPress={() => change({ weekdays: toggled(weekdays, weekday).sort() })}
               />

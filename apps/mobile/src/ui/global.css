@@ -1,5 +1,6 @@
 /* Each control sets the ring's colour for the ground that it stands on. */
-:focus-visible {
+:focus-visible,
+input:is([type='date'], [type='time']):focus-within {
   outline: 2px solid light-dark(#0c655b, #7bd6c6);
   outline-offset: 2px;
 }

@@ -9,7 +9,7 @@ export function MissingWorkout(): ReactNode {
     <Screen title="Workout" back narrow>
       <EmptyState
         icon={VideoOff}
-        title="This workout is not available"
+        title="This workout isn’t available"
         message="It may have left the library. There are plenty more to choose from."
         action={{ label: 'Open the Library', onPress: () => router.dismissTo('/library') }}
       />

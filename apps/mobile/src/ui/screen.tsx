@@ -73,7 +73,7 @@ export function Screen({
         ) : (
           body
         )}
-        {pinned && foot}
+        {pinned && foot && <View style={[styles.pinned, { borderColor: colors.line }]}>{foot}</View>}
       </KeyboardAvoidingView>
       {hero === undefined && (
         <View style={[styles.statusBar, { height: insets.top, backgroundColor: colors.canvas }]} />
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   tall: { flexGrow: 1 },
   column: { alignSelf: 'center', width: '100%' },
+  pinned: { borderTopWidth: 1 },
   footer: { gap: 8, paddingTop: 12 },
   statusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

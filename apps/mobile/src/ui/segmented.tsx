@@ -34,7 +34,7 @@ const LARGE_TEXT = 1.3;
 export function Segmented<Value extends string | number | boolean>(props: Props<Value>): ReactNode {
   const { label, options, value, onChange, kind = 'radio', columns, variant = 'strong' } = props;
   const colors = useColors();
-  const { fontScale } = useLayout();
+  const { fontScale, cramped } = useLayout();
   const perRow = Math.ceil((columns ?? options.length) / (fontScale > LARGE_TEXT ? 2 : 1));
   // Just too wide for one more on the row; growing then shares out what is left.
   const flexBasis = `${100 / (perRow + 1)}%` as const;
@@ -53,10 +53,14 @@ export function Segmented<Value extends string | number | boolean>(props: Props<
             role={kind}
             {...(kind === 'tab' ? { 'aria-selected': selected } : { 'aria-checked': selected })}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { flexBasis, backgroundColor: selected ? colors.primary : colors.fill }]}
+            style={[
+              styles.segment,
+              option.detail !== undefined && styles.twoLines,
+              { flexBasis, backgroundColor: selected ? colors.primary : colors.fill },
+            ]}
           >
             <Inline gap={4}>
-              {selected && option.icon && <Icon glyph={option.icon} size={16} color={ink} />}
+              {selected && !cramped && option.icon && <Icon glyph={option.icon} size={16} color={ink} />}
               <Text variant={variant} color={ink} centered style={styles.label}>
                 {option.label}
               </Text>
@@ -84,5 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADIUS.segment,
   },
+  // The first lines stay level when a neighbour's second one wraps.
+  twoLines: { justifyContent: 'flex-start' },
   label: { flexShrink: 1 },
 });

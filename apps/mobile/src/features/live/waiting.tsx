@@ -7,7 +7,7 @@ export function Waiting({ label }: { label: string }): ReactNode {
   return (
     <Stack grow gap={16} align="center" justify="center">
       <Spinner label={label} />
-      <Text color="muted" aria-hidden>
+      <Text color="muted" centered aria-hidden>
         {label}
       </Text>
     </Stack>

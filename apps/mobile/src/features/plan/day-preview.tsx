@@ -14,7 +14,7 @@ import { Text } from '@/ui/text';
 
 /** The second pane, on wide windows. */
 export function DayPreview({ plan, day }: { plan: Plan; day: PlanDay }): ReactNode {
-  const { title, video, length, log } = useDayWorkout(plan, day);
+  const { title, video, length, swaps, log } = useDayWorkout(plan, day);
   const countsNow = usePlannedDay(day.videoId ?? '', day.id)?.id === day.id;
   const startLabel = day.status === 'missed' ? 'Make it up' : 'Start';
   return (
@@ -24,6 +24,7 @@ export function DayPreview({ plan, day }: { plan: Plan; day: PlanDay }): ReactNo
         title={title}
         facts={[length, video && LEVEL_LABEL[video.level], log ? `Effort ${log.effort}` : targetsLabel(day)]}
         video={video}
+        swaps={swaps}
         action={
           countsNow ? (
             <Button label={startLabel} icon={Play} iconFilled onPress={() => playDay(day)} />

@@ -7,6 +7,9 @@ import { useMoment, useWholeSeconds, type Playback } from '@/playback/use-playba
 import { formatCountdown } from '@/ui/format';
 import { Inline } from '@/ui/stack';
 
+/** Any larger, and these lines would take the coach's room. */
+const MOST_GROWTH = 1.5;
+
 /** The move, the round and the time left. In landscape it also names the next move, which has no row there. */
 export function PlaceInWorkout({ playback }: { playback: Playback }): ReactNode {
   const { landscape } = usePanelSize();
@@ -17,10 +20,16 @@ export function PlaceInWorkout({ playback }: { playback: Playback }): ReactNode 
   return (
     <Inline gap={12} style={styles.row}>
       <View style={styles.place}>
-        <PanelText variant="strong" centered={!landscape}>
+        <PanelText variant="strong" centered={!landscape} maxFontSizeMultiplier={MOST_GROWTH}>
           {placeOf(moment)}
         </PanelText>
-        <PanelText variant="small" color="muted" centered={!landscape} style={styles.ticking}>
+        <PanelText
+          variant="small"
+          color="muted"
+          centered={!landscape}
+          maxFontSizeMultiplier={MOST_GROWTH}
+          style={styles.ticking}
+        >
           {roundOf(moment.segment)} · {formatCountdown(leftSec)} left
         </PanelText>
       </View>

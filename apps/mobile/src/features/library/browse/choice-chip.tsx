@@ -8,7 +8,7 @@ import { Stack } from '@/ui/stack';
 interface Props<T extends string> {
   /** Such as "Level". With nothing chosen the chip reads "Any level". */
   name: string;
-  icon: Glyph;
+  icon?: Glyph;
   options: readonly T[];
   labels: Record<T, string>;
   value: T | undefined;

@@ -29,6 +29,8 @@ interface Props {
 export function FilterChips({ filters, onChange, onClear }: Props): ReactNode {
   const hasLimits = useRecords(({ fit }) => fit.limits.length > 0);
   const { categories, suitsHer = false } = filters;
+  // It shares a line with the two choices, in the room of their icons.
+  const offersSuits = hasLimits || suitsHer;
   return (
     <Inline wrap gap={8} role="group" aria-label="Filters">
       <Inline wrap gap={8} style={styles.categories}>
@@ -45,7 +47,7 @@ export function FilterChips({ filters, onChange, onClear }: Props): ReactNode {
       <Inline wrap gap={8} style={styles.others}>
         <ChoiceChip
           name="Duration"
-          icon={Clock}
+          icon={offersSuits ? undefined : Clock}
           options={DURATION_BANDS}
           labels={DURATION_LABEL}
           value={filters.duration}
@@ -53,13 +55,13 @@ export function FilterChips({ filters, onChange, onClear }: Props): ReactNode {
         />
         <ChoiceChip
           name="Level"
-          icon={Bars}
+          icon={offersSuits ? undefined : Bars}
           options={LEVELS}
           labels={LEVEL_LABEL}
           value={filters.level}
           onChange={(level) => onChange({ ...filters, level })}
         />
-        {(hasLimits || suitsHer) && (
+        {offersSuits && (
           <Chip
             label="Suits me"
             selected={suitsHer}

@@ -30,7 +30,7 @@ import { VideoFacts } from './video-facts';
 
 function VideoDetail({ video }: { video: Video }): ReactNode {
   const catalogue = useCatalogue();
-  const { size } = useLayout();
+  const { size, short } = useLayout();
   const fit = useRecords((records) => records.fit);
   const { day, choices } = useRoutedCut();
   const [shown, setShown] = useState<Move>();
@@ -82,10 +82,15 @@ function VideoDetail({ video }: { video: Video }): ReactNode {
     );
   }
   return (
-    <Screen title={video.title} hero={<DetailStage video={video} swaps={timeline?.swaps} />} footer={buttons}>
+    <Screen
+      title={video.title}
+      hero={<DetailStage video={video} swaps={timeline?.swaps} />}
+      footer={short ? undefined : buttons}
+    >
       <Text variant="display" level={1}>
         {video.title}
       </Text>
+      {short && buttons}
       {contents}
       {shown && (
         <Sheet title={shown.name} onClose={() => setShown(undefined)}>

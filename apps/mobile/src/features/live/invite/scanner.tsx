@@ -53,7 +53,7 @@ export function Scanner({ onScan }: { onScan: (code: string) => void }): ReactNo
         />
       </View>
       <Text color="muted" centered aria-live="polite">
-        {sawOtherCode ? 'That QR code is not an invite.' : 'Point the camera at the code on her screen.'}
+        {sawOtherCode ? 'That QR code isn’t an invite.' : 'Point the camera at the code on her screen.'}
       </Text>
     </>
   );

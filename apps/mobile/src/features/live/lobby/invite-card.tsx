@@ -7,6 +7,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/button';
 import { Columns } from '@/ui/columns';
+import { useLayout } from '@/ui/layout';
 import { Inline, Stack } from '@/ui/stack';
 import { Surface } from '@/ui/surface';
 import { Text } from '@/ui/text';
@@ -19,6 +20,7 @@ import { Expiry } from './expiry';
 export function InviteCard({ session, clock }: { session: LiveSession; clock: ServerClock }): ReactNode {
   const { inviteSharing } = useServices();
   const paper = useColors('stage');
+  const { cramped, fontScale } = useLayout();
   const { code } = session;
   const link = inviteSharing.linkTo(code);
 
@@ -47,17 +49,17 @@ export function InviteCard({ session, clock }: { session: LiveSession; clock: Se
             padding={0}
             style={[styles.tile, index === code.length / 2 && styles.secondHalf]}
           >
-            <Text variant="move" maxFontSizeMultiplier={1}>
+            <Text variant={cramped ? 'stat' : 'move'} maxFontSizeMultiplier={1}>
               {character}
             </Text>
           </Surface>
         ))}
       </Inline>
-      <Inline wrap gap={16}>
+      <Inline wrap gap={16} justify="center">
         <View accessible role="img" aria-label="QR code of the invite link" style={styles.qr}>
           <QRCode value={link} size={164} quietZone={18} color={paper.ink} backgroundColor={paper.card} />
         </View>
-        <Stack gap={4} style={styles.caption}>
+        <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 * fontScale }}>
           <Text variant="strong">Or scan to join</Text>
           <Text variant="small" color="muted">
             You’ll both follow the same workout, in step, wherever you are.
@@ -76,5 +78,4 @@ const styles = StyleSheet.create({
   tile: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 62 },
   secondHalf: { marginLeft: 8 },
   qr: { overflow: 'hidden', borderRadius: RADIUS.field },
-  caption: { flexGrow: 1, flexBasis: 120 },
 });

@@ -58,13 +58,19 @@ function Count({ name, count, caption, color }: CountProps): ReactNode {
   const tight = isShort || (landscape && typeScale === 1);
   return (
     <>
-      <PanelText variant="strong" color={color} numberOfLines={1} style={styles.name}>
+      <PanelText
+        variant="strong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={styles.name}
+      >
         {name}
       </PanelText>
       <PanelText variant="count" color={color} shrink={tight || count > 999 ? 0.55 : 1}>
         {count}
       </PanelText>
-      <PanelText variant="label" color={color} centered>
+      <PanelText variant="label" color={color} centered maxFontSizeMultiplier={1.5}>
         {caption}
       </PanelText>
     </>

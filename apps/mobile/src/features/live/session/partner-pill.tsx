@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useLayout } from '@/ui/layout';
 import { Medallion } from '@/ui/medallion';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -22,15 +23,16 @@ export function PartnerPill({ seat: { client, role, sessionId } }: { seat: Seat 
   const inTouch = useStore(client.state, ({ link, over }) => link !== 'lost' && !over);
   const [removing, setRemoving] = useState(false);
   const colors = useColors();
-  const pill = [styles.pill, { backgroundColor: colors.card }];
+  const { cramped } = useLayout();
+  const pill = [styles.pill, cramped && styles.wordsOnly, { backgroundColor: colors.card }];
   if (!partner) return <Text variant="strong">Invite code {code}</Text>;
 
   const name = partner.displayName;
   const { label, color } = STATUS[inTouch ? partner.status : 'disconnected'];
   const content = (
     <>
-      <Medallion of={name} tone="yoga" size={32} />
-      <Text variant="strong" numberOfLines={1} style={styles.name}>
+      {!cramped && <Medallion of={name} tone="yoga" size={32} />}
+      <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.name}>
         {name}
       </Text>
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
     paddingRight: 14,
     borderRadius: RADIUS.pill,
   },
+  wordsOnly: { paddingLeft: 12, paddingRight: 12 },
   name: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
 });

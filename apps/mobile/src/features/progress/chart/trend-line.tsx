@@ -36,6 +36,7 @@ export function TrendLine({ plot, points, ink, shaded }: Props): ReactNode {
         <LineChart.Path
           color={ink}
           width={2.5}
+          widthOffset={0}
           showInactivePath={false}
           animationDuration={0}
           pathProps={STILL_LINE}
