@@ -4,6 +4,7 @@ import { md5 as md5Of } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { clear, createStore, delMany, get, keys, set } from 'idb-keyval';
 import { BadDownloadError, StorageFullError, type MediaFiles } from '@/services/media';
+import { stitchedBlob } from './stitched-blob';
 
 /** Only a film is kept as a Blob: it is too big for memory, but Safari stores no Blob in a private window. */
 type Contents = ArrayBuffer | Blob;
@@ -15,15 +16,6 @@ async function isSound(contents: Contents | undefined, md5: string | undefined):
   if (md5) return contents instanceof ArrayBuffer && bytesToHex(md5Of(new Uint8Array(contents))) === md5;
   const start = await new Blob([contents ?? '']).slice(0, SNIFF_BYTES).arrayBuffer();
   return start.byteLength > 0 && !isWebPage(new Uint8Array(start));
-}
-
-/** A Blob of Blobs only points at them, so an hour of video takes no more memory than its clips. */
-function joinAsVideo(parts: Uint8Array<ArrayBuffer>[]): Blob {
-  const blobs = new Map([...new Set(parts)].map((part) => [part, new Blob([part])]));
-  return new Blob(
-    parts.map((part) => blobs.get(part) ?? part),
-    AS_VIDEO,
-  );
 }
 
 export function mediaFiles(): MediaFiles {
@@ -79,7 +71,7 @@ export function mediaFiles(): MediaFiles {
         timeline,
         async (path) => new Uint8Array(await read<ArrayBuffer>(path)),
       );
-      const uri = URL.createObjectURL(joinAsVideo(parts));
+      const uri = URL.createObjectURL(stitchedBlob(parts, AS_VIDEO));
       return { uri, release: () => URL.revokeObjectURL(uri) };
     },
 
