@@ -1,15 +1,24 @@
+import type { Catalogue } from '@coach/core/catalogue/catalogue';
+import type { Workout } from '@coach/core/catalogue/video';
 import { downloadOrder } from '@coach/core/playback/download-order';
 import { shippedCatalogue } from '@coach/core/test/media';
+import { aSchedule } from '@coach/core/test/plans';
+import { aProfile } from '@coach/core/test/records';
 import type { Page } from '@playwright/test';
 import { onboard } from './support/onboarding';
 import { expectPlaying, pictureOf, saveWorkout, seekTo, waitForMedia } from './support/player';
-import { readRecords } from './support/records';
+import { readRecords, seedRecords } from './support/records';
+import { serveLibraryOf } from './support/small-library';
 import { expect, test } from './support/test';
 
 test.use({ clips: true });
 
-const MIDDAY = new Date('2027-01-11T12:00:00Z');
-const everyFile = downloadOrder(shippedCatalogue()).map(({ path }) => path);
+const TODAY = '2027-01-11';
+const MIDDAY = `${TODAY}T12:00:00Z`;
+
+const shipped = shippedCatalogue();
+const filesOf = (catalogue: Catalogue) => downloadOrder(catalogue).map(({ path }) => path);
+const everyFile = filesOf(shipped);
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 
@@ -53,10 +62,12 @@ test('acceptance 4: a workout finished with effort 7 is done in the plan and sho
 });
 
 test('a planned workout plays and is logged with the network off', async ({ page, context }) => {
+  const schedule = aSchedule(shipped, aProfile(), TODAY);
+  const library = await serveLibraryOf(page, shipped.videoById.get(schedule.days[0].videoId!) as Workout);
   await page.clock.setSystemTime(MIDDAY);
-  await onboard(page);
-  await openTab(page, 'Today');
-  await waitForMedia(page, everyFile);
+  await seedRecords(page, { profile: aProfile(), plans: [schedule] });
+  await page.goto('/');
+  await waitForMedia(page, filesOf(library));
   await page.reload();
   await expect(page.getByText('Today’s workout')).toBeVisible();
 
