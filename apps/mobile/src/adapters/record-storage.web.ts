@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/data';
 import { mmkvStorage } from './mmkv-storage';
-import { siteStorage } from './site-storage';
+import { siteStorage } from './site-storage.web';
 
 /** MMKV would fall back to memory without a word, and her records would go when the page closed. */
 const BLOCKED: KeyValueStorage = {

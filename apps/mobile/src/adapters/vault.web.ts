@@ -1,5 +1,5 @@
 import type { Vault } from '@/services/account';
-import { siteStorage } from './site-storage';
+import { siteStorage } from './site-storage.web';
 
 const KEY = 'account';
 
