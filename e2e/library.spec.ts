@@ -7,7 +7,7 @@ import type { Records } from '@coach/core/records/records';
 import { aFilm } from '@coach/core/test/films';
 import { shippedCatalogue } from '@coach/core/test/media';
 import { aProfile } from '@coach/core/test/records';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { expectPlaying, waitForMedia } from './support/player';
 import { readRecords, seedRecords } from './support/records';
 import { expect, test } from './support/test';
@@ -165,4 +165,17 @@ test('offline, the Library shows its banner and just what will play, with thumbn
   await button(page, 'Back').click();
   await context.setOffline(false);
   await expectCount(page, catalogue.videos.length);
+});
+
+test('the Library takes in a catalogue that arrives while another screen covers it', async ({ page }) => {
+  const asked = new Promise<Route>((hold) => void page.route('**/v1/catalogue', hold));
+  await open(page, '/library');
+  await button(page, 'Favourites').click();
+  await expect(cards(page)).toHaveCount(0);
+
+  const downloading = page.waitForRequest('**/media/stills/*');
+  await (await asked).continue();
+  await downloading;
+  await button(page, 'Open the Library').click();
+  await expect(cards(page).first()).toBeVisible();
 });

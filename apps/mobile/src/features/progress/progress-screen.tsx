@@ -1,5 +1,4 @@
 import type { WorkoutLog } from '@coach/core/records/log';
-import { LegendList } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { useToday } from '@/planning/use-today';
 import { useRecords } from '@/store/use-records';
 import { IconButton } from '@/ui/icon-button';
 import { useLayout } from '@/ui/layout';
+import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { HISTORY_ROW_HEIGHT, HistoryRow } from './history-row';
 import { NoProgress } from './no-progress';
@@ -38,7 +38,7 @@ export function ProgressScreen(): ReactNode {
   }
   return (
     <Screen title="Progress" label={span.title} action={add} scroll={false}>
-      <LegendList
+      <List
         data={history.shown}
         onEndReached={history.showMore}
         onEndReachedThreshold={4}

@@ -1,10 +1,11 @@
 import type { Video } from '@coach/core/catalogue/video';
 import type { LengthOf } from '@coach/core/library/lengths';
 import { clamp } from '@coach/core/numbers';
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { LegendListRef } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useLayout } from '@/ui/layout';
+import { List } from '@/ui/list';
 import { WIDTH } from '@/ui/tokens';
 import { WorkoutCard } from './workout-card';
 
@@ -34,7 +35,7 @@ export function WorkoutGrid({ videos, lengthOf, header, empty, ref }: Props): Re
   const columns = useColumns();
   return (
     <View style={styles.list}>
-      <LegendList
+      <List
         ref={ref}
         key={columns}
         data={videos}

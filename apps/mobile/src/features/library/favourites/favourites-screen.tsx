@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import { useMemo, type ReactNode } from 'react';
@@ -6,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCatalogue } from '@/media/catalogue';
 import { useRecords } from '@/store/use-records';
 import { EmptyState } from '@/ui/empty-state';
+import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { useLengths } from '../use-lengths';
 import { FavouriteRow } from './favourite-row';
@@ -31,7 +31,7 @@ export function FavouritesScreen(): ReactNode {
           action={{ label: 'Open the Library', onPress: () => router.dismissTo('/library') }}
         />
       ) : (
-        <LegendList
+        <List
           data={videos}
           extraData={lengthOf}
           keyExtractor={(video) => video.id}
