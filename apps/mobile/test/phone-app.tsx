@@ -28,7 +28,7 @@ export async function launch(services: Services, initialUrl = '/') {
   );
   renderRouter('./src/app', { initialUrl, wrapper });
   await pass(0);
-  await pass(0);
+  await pass(100);
 }
 
 export async function press(name: string | RegExp, role = 'button') {

@@ -27,7 +27,8 @@ export async function updateCatalogue({ mediaServer, mediaFiles }: MediaServices
     if (catalogueStore.getState().newer) catalogueStore.setState({ origin: 'updated' });
     return;
   }
-  catalogueStore.setState({ newer: readCatalogueReply(reply.json), origin: 'updated', etag: reply.etag });
+  const newer = await readCatalogueReply(reply.json, () => new Promise((resume) => setTimeout(resume)));
+  catalogueStore.setState({ newer, origin: 'updated', etag: reply.etag });
   // The reply is kept as it came, with any fields that only a later version of the app will read.
   await mediaFiles.write(CACHE_PATH, `{"etag":${JSON.stringify(reply.etag)},"data":${reply.json}}`);
 }
