@@ -9,7 +9,7 @@ export const move = defineMove({
     'Lift your hips until you make a straight line from head to heels.',
     'Hold and breathe steadily, then lower gently.',
   ],
-  camera: { yaw: 84, pitch: 10 },
+  camera: { yaw: 70, pitch: 10 },
   poses: {
     down: {
       at: [0, 0.17, -0.06],
@@ -18,7 +18,7 @@ export const move = defineMove({
       spine: { side: 36 },
       footL: { ankle: [0, 0.74], knee: 'out', point: 0 },
       footR: { ankle: [0, 0.135, 0.762], knee: 'in', point: 0 },
-      handL: forearmDown([0, -0.53], [1, 0.1]),
+      handL: forearmDown([0, -0.53], [1, -0.4]),
       handR: { aim: [0, -0.3, 1], elbow: 'out', palm: 'down', curl: 0.1 },
     },
     lifted: {

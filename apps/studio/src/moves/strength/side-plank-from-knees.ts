@@ -17,7 +17,7 @@ export const move = defineMove({
     'Lift your hips until you make a straight line from head to knees.',
     'Hold and breathe steadily, then lower gently.',
   ],
-  camera: { yaw: 78, pitch: 15 },
+  camera: { yaw: 70, pitch: 10 },
   poses: {
     down: {
       at: [0.02, 0.17, 0.04],
@@ -25,7 +25,7 @@ export const move = defineMove({
       pelvis: { pitch: -72, twist: 90 },
       spine: { side: 26 },
       ...kneesDropping(0.12),
-      handL: forearmDown([0.03, -0.42], [1, 0.1]),
+      handL: forearmDown([0.03, -0.42], [1, -0.4]),
       handR: ON_HIPS,
     },
     lifted: {
