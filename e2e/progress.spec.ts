@@ -1,5 +1,6 @@
 import { addDays } from '@coach/core/calendar/date';
 import { aLog, aProfile } from '@coach/core/test/records';
+import type { Page } from '@playwright/test';
 import { onboard } from './support/onboarding';
 import { readRecords, seedRecords } from './support/records';
 import { expect, test } from './support/test';
@@ -91,4 +92,32 @@ test('she can scroll back to her very first workout', async ({ page }) => {
     await page.mouse.wheel(0, 10_000);
     await expect(page.getByRole('button', { name: first.title })).toBeInViewport({ timeout: 500 });
   }).toPass();
+});
+
+test.describe('the chart library, which comes after the first screen', () => {
+  const LIBRARY = '**/motion-libraries-*.js';
+  const logs = [0, 7, 14].map((days) => aLog({ date: addDays(TODAY, -days) }));
+  const chart = (page: Page) => page.getByRole('img', { name: 'Average effort' });
+
+  test.beforeEach(({ page }) => seedRecords(page, { profile: aProfile(), logs }));
+
+  test('is fetched unasked, so that Progress opens whole offline', async ({ page, context }) => {
+    const fetching = page.waitForResponse(LIBRARY);
+    await page.goto('/');
+    await (await fetching).finished();
+    await context.setOffline(true);
+    await page.getByRole('tab', { name: 'Progress' }).click();
+    await expect(chart(page).locator('path[d]').first()).toBeAttached();
+  });
+
+  test('leaves the charts their dots if it fails to come, and is asked for again', async ({ page }) => {
+    await page.route(LIBRARY, (route) => route.abort());
+    const failing = page.waitForEvent('requestfailed');
+    await page.goto('/');
+    await failing;
+    const askingAgain = page.waitForRequest(LIBRARY);
+    await page.getByRole('tab', { name: 'Progress' }).click();
+    await askingAgain;
+    await expect(chart(page).locator('circle')).toHaveCount(3);
+  });
 });

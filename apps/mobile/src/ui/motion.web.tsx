@@ -7,7 +7,8 @@ const loaded = createStore<MotionLibraries | null>(() => null);
 
 function load(): void {
   import('./motion-libraries').then(
-    (libraries) => loaded.setState(libraries, true),
+    // A module runs when it is first used. The copy runs them now, and not as she opens Progress.
+    (libraries) => loaded.setState({ ...libraries }),
     // She may be offline. The next screen that wants them tries again.
     () => undefined,
   );
