@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
@@ -27,7 +26,6 @@ export function PlaybackFrame({ playback, onClose, statusBar, children, ...view 
 
   return (
     <Page title={playback.video.title} onAccessibilityEscape={onClose} {...view}>
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <StatusBar style={statusBar} hidden={landscape} />
       {children}
     </Page>
