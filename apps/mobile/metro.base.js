@@ -14,6 +14,10 @@ function configFor(projectRoot) {
   config.watchFolders.push(join(__dirname, '../../media'));
   // Browsers get the QR decoder from our server, not from its maker's CDN.
   config.resolver.assetExts.push('wasm');
+  // Each module runs when it is first used, not at launch. React Native's own template does the same.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   return config;
 }
 
