@@ -21,7 +21,7 @@ function Picture({ path, fit = 'contain', style }: Framing & { path: string }): 
   if (!uri) {
     return (
       <View style={[StyleSheet.absoluteFill, styles.awaited]}>
-        <Icon glyph={PersonStanding} size={32} color="track" />
+        <Icon glyph={PersonStanding} size={32} color="outline" />
       </View>
     );
   }
@@ -64,4 +64,4 @@ export function VideoStill({ video, swaps = [], ...framing }: Framing & Cover): 
   return move && <MoveStill move={move} fit={LOW_POSITIONS.includes(move.position) ? 'cover' : 'contain'} {...framing} />;
 }
 
-const styles = StyleSheet.create({ awaited: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({ awaited: { alignItems: 'center', justifyContent: 'center', opacity: 0.45 } });

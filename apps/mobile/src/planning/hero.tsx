@@ -47,7 +47,7 @@ export function Hero({
   action,
   children,
 }: Props): ReactNode {
-  const { size, height, fontScale } = useLayout();
+  const { size, height, fontScale, cramped } = useLayout();
   const stillHeight = clamp(height - OTHER_HEIGHT, STILL_HEIGHT.least, STILL_HEIGHT[size]);
   const isFilm = video !== undefined && !isWorkout(video);
   return (
@@ -57,7 +57,7 @@ export function Hero({
           <Text variant="label">{label}</Text>
           {video && <CategoryBadge category={video.category} />}
         </Inline>
-        <View style={[styles.still, !isFilm && styles.coach, { height: stillHeight }]}>
+        <View style={[!cramped && styles.raised, !isFilm && styles.coach, { height: stillHeight }]}>
           {picture ?? <VideoStill video={video} swaps={swaps} />}
         </View>
         {link && <Touchable role="link" aria-label={link.label} onPress={link.onPress} style={styles.link} />}
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   hero: { overflow: 'hidden', borderRadius: RADIUS.panel },
   labels: { zIndex: 1, paddingHorizontal: 16, paddingTop: 16, pointerEvents: 'none' },
   // A still has room to spare above the coach, which the labels share.
-  still: { marginTop: -28 },
+  raised: { marginTop: -28 },
   coach: { alignSelf: 'center', maxWidth: '100%', aspectRatio: COVER_RATIO },
   link: { position: 'absolute', inset: 4, borderRadius: RADIUS.panel },
   titles: { flexGrow: 100, flexShrink: 1 },

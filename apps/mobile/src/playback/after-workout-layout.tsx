@@ -9,6 +9,7 @@ import { IconButton } from '@/ui/icon-button';
 import { useLayout } from '@/ui/layout';
 import { Medallion } from '@/ui/medallion';
 import { Page } from '@/ui/page';
+import { PinnedFooter } from '@/ui/pinned-footer';
 import { Stack } from '@/ui/stack';
 import { Surface } from '@/ui/surface';
 import { Text } from '@/ui/text';
@@ -85,11 +86,7 @@ export function AfterWorkoutLayout({
             {!isPinned && foot}
           </View>
         </ScrollView>
-        {isPinned && (
-          <View style={[styles.pinned, { backgroundColor: colors.card, borderColor: colors.line }]}>
-            {foot}
-          </View>
-        )}
+        {isPinned && <PinnedFooter ground="card">{foot}</PinnedFooter>}
       </KeyboardAvoidingView>
     </Page>
   );
@@ -106,6 +103,5 @@ const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
   dialog: { width: WIDTH.dialog, borderRadius: RADIUS.panel },
   form: { paddingHorizontal: 20, paddingTop: 24, paddingBottom: 8 },
-  pinned: { borderTopWidth: 1 },
   footer: { paddingHorizontal: 20, paddingTop: 12 },
 });

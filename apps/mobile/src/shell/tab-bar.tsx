@@ -33,7 +33,7 @@ export function TabBar({
 }: BottomTabBarProps & { rail: boolean }): ReactNode {
   const colors = useColors();
   const { landscape, short } = useLayout();
-  const barTab = [styles.barTab, landscape && short && styles.flatTab];
+  const isFlat = rail || (landscape && short);
 
   function open(name: string): void {
     const target = state.routes.find((route) => route.name === name)?.key;
@@ -68,9 +68,11 @@ export function TabBar({
               role="tab"
               aria-selected={selected}
               onPress={() => open(name)}
-              style={rail ? [styles.railTab, highlight] : barTab}
+              style={
+                isFlat ? [styles.flatTab, rail ? styles.inRail : styles.inBar, highlight] : styles.barTab
+              }
             >
-              <View style={!rail && [styles.pill, highlight]}>
+              <View style={!isFlat && [styles.pill, highlight]}>
                 <Icon glyph={icon} size={22} color={ink} />
               </View>
               <Text
@@ -92,10 +94,11 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
-  flatTab: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
   pill: { paddingHorizontal: 17, paddingVertical: 4, borderRadius: RADIUS.pill },
   rail: { width: WIDTH.rail, paddingHorizontal: 16, borderRightWidth: 1 },
   wordmark: { marginLeft: 14, marginBottom: 24 },
   railTabs: { gap: 4 },
-  railTab: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14, borderRadius: RADIUS.pill },
+  flatTab: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.pill },
+  inRail: { gap: 12, padding: 14 },
+  inBar: { flex: 1, justifyContent: 'center', gap: 6, margin: 4 },
 });

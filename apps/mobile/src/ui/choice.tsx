@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
+import { useLayout } from './layout';
 import { Stack } from './stack';
 import { Text } from './text';
 import { GroundContext, useColors } from './theme';
@@ -20,6 +21,7 @@ interface Props {
 
 export function Choice({ title, description, kind = 'radio', leading, selected, onPress }: Props): ReactNode {
   const colors = useColors();
+  const { largeText } = useLayout();
   const large = description !== undefined;
   const card = selected
     ? { backgroundColor: colors.deep, borderColor: colors.deep }
@@ -35,7 +37,7 @@ export function Choice({ title, description, kind = 'radio', leading, selected, 
       style={[styles.card, large && styles.large, card]}
     >
       <GroundContext value={selected ? 'deep' : 'page'}>
-        {leading}
+        {!largeText && leading}
         <Stack grow>
           <Text variant={large ? 'title' : 'strong'}>{title}</Text>
           {large && (

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from './layout';
 import { Page } from './page';
+import { PinnedFooter } from './pinned-footer';
 import { ScreenHeader, type HeaderProps } from './screen-header';
 import { useColors } from './theme';
 import { WIDTH, type Space } from './tokens';
@@ -73,7 +74,7 @@ export function Screen({
         ) : (
           body
         )}
-        {pinned && foot && <View style={[styles.pinned, { borderColor: colors.line }]}>{foot}</View>}
+        {pinned && foot && <PinnedFooter>{foot}</PinnedFooter>}
       </KeyboardAvoidingView>
       {hero === undefined && (
         <View style={[styles.statusBar, { height: insets.top, backgroundColor: colors.canvas }]} />
@@ -86,7 +87,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   tall: { flexGrow: 1 },
   column: { alignSelf: 'center', width: '100%' },
-  pinned: { borderTopWidth: 1 },
   footer: { gap: 8, paddingTop: 12 },
   statusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

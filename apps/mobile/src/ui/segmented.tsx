@@ -34,10 +34,11 @@ const LARGE_TEXT = 1.3;
 export function Segmented<Value extends string | number | boolean>(props: Props<Value>): ReactNode {
   const { label, options, value, onChange, kind = 'radio', columns, variant = 'strong' } = props;
   const colors = useColors();
-  const { fontScale, cramped } = useLayout();
+  const { fontScale, cramped, largeText } = useLayout();
   const perRow = Math.ceil((columns ?? options.length) / (fontScale > LARGE_TEXT ? 2 : 1));
   // Just too wide for one more on the row; growing then shares out what is left.
   const flexBasis = `${100 / (perRow + 1)}%` as const;
+  const share = largeText ? { minWidth: flexBasis } : { flexBasis };
   return (
     <View
       role={kind === 'tab' ? 'tablist' : 'radiogroup'}
@@ -56,7 +57,7 @@ export function Segmented<Value extends string | number | boolean>(props: Props<
             style={[
               styles.segment,
               option.detail !== undefined && styles.twoLines,
-              { flexBasis, backgroundColor: selected ? colors.primary : colors.fill },
+              { ...share, backgroundColor: selected ? colors.primary : colors.fill },
             ]}
           >
             <Inline gap={4}>
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
   track: { padding: 4, borderRadius: RADIUS.card },
   segment: {
     flexGrow: 1,
+    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET + 4,

@@ -26,6 +26,11 @@ export function Sheet({ title, subtitle, leading, onClose, children, footer }: P
   const insets = useSafeAreaInsets();
   const { size, short, cramped } = useLayout();
   const centred = size !== 'phone';
+  const subheading = subtitle !== undefined && (
+    <Text variant="small" color="muted">
+      {subtitle}
+    </Text>
+  );
   return (
     <Modal
       transparent
@@ -65,11 +70,7 @@ export function Sheet({ title, subtitle, leading, onClose, children, footer }: P
                 <Text variant="title" level={2}>
                   {title}
                 </Text>
-                {subtitle !== undefined && (
-                  <Text variant="small" color="muted">
-                    {subtitle}
-                  </Text>
-                )}
+                {!largeText && subheading}
               </Stack>
               <IconButton icon={X} label="Close" onPress={onClose} />
             </Inline>
@@ -78,6 +79,7 @@ export function Sheet({ title, subtitle, leading, onClose, children, footer }: P
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
+              {largeText && subheading}
               {children}
               {short && footer}
             </ScrollView>

@@ -14,9 +14,9 @@ interface Toast {
 }
 
 const SHOWN_MS = 8000;
-const ABOVE_TAB_BAR = 84;
+const TAB_BAR_HEIGHT = 68;
 
-const useToast = create<{ toast?: Toast }>(() => ({}));
+const useToast = create<{ toast?: Toast; footerHeight?: number }>(() => ({}));
 export const dismissToast = (): void => useToast.setState({ toast: undefined });
 
 /** Confirms something that she just did, with a way to undo it. Never for errors: it goes by itself. */
@@ -25,8 +25,14 @@ export function showToast(message: string, action?: Action): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Holds until the function that it returns is called. */
+export function keepToastsAbove(footerHeight: number): () => void {
+  useToast.setState({ footerHeight });
+  return () => useToast.setState({ footerHeight: undefined });
+}
+
 export function ToastHost(): ReactNode {
-  const { toast } = useToast();
+  const { toast, footerHeight } = useToast();
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -41,7 +47,7 @@ export function ToastHost(): ReactNode {
   };
 
   return (
-    <View role="status" style={[styles.host, { bottom: bottom + ABOVE_TAB_BAR }]}>
+    <View role="status" style={[styles.host, { bottom: footerHeight ?? bottom + TAB_BAR_HEIGHT }]}>
       {toast && (
         <Surface tone="deep" padding={4} style={[styles.toast, !toast.action && styles.passive]}>
           <Text variant="label" grow style={styles.message}>
@@ -55,7 +61,14 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: 20, right: 20, alignItems: 'center', pointerEvents: 'box-none' },
+  host: {
+    position: 'absolute',
+    left: 20,
+    right: 20,
+    marginBottom: 12,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: { flexDirection: 'row', alignItems: 'center', width: '100%', maxWidth: WIDTH.dialog },
   passive: { pointerEvents: 'none' },
   message: { padding: 12 },

@@ -52,7 +52,7 @@ export function SwapPicker({ schedule, day, onPick }: Props): ReactNode {
       <Field
         labelHidden
         label="Search the whole library"
-        placeholder="Search the library"
+        placeholder="Search library"
         icon={Search}
         autoCorrect={false}
         enterKeyHint="search"
