@@ -1,4 +1,5 @@
 import { levelRank } from '../catalogue/terms';
+import { isWorkout } from '../catalogue/video';
 import { sumOf } from '../numbers';
 import { AGE } from '../profile/profile';
 import { PLAN_WEEKS } from './plan';
@@ -35,10 +36,12 @@ interface Change {
   lineup: Lineup;
 }
 
+/** Never a film: the server sees which she streams, and one that it did not plan would point to her limits. */
 function changesAt(lineup: Lineup, index: number, brief: Brief): Change[] {
   const before = lineup[index] ?? null;
   return brief
     .poolOf(weekAt(index))
+    .filter(({ video }) => isWorkout(video))
     .map((after) => ({ before, after, lineup: withWorkout(lineup, index, after) }));
 }
 

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { Diary } from '../../test/diary';
 import { aFilm } from '../../test/films';
 import { aLogFor } from '../../test/plans';
+import { audiencesOf } from '../catalogue/audience';
 import { openCatalogue } from '../catalogue/catalogue';
 import type { Level } from '../catalogue/terms';
 import { traitsOf } from '../catalogue/traits';
@@ -102,6 +103,15 @@ describe('a video that leaves the catalogue', () => {
     withVideos(her, (videos) => videos.filter(({ id }) => id !== before.days[1].videoId), true);
     expect(her.schedule).toBe(before);
   });
+});
+
+test('her limits never bring a film into her plan, since streaming it would give them away', () => {
+  const her = new Diary();
+  const asFilm = (video: Video): Video => ({ ...video, script: undefined, suits: ['pregnant'] });
+  withVideos(her, (videos) => videos.map((video) => (audiencesOf(video).length > 0 ? asFilm(video) : video)));
+  const planned = her.refit({ limits: ['pregnant'] }).videos();
+  expect(planned.length).toBeGreaterThan(0);
+  expect(planned.filter((video) => !video.script)).toEqual([]);
 });
 
 test('a film that she chose stays only while its editor says that it suits her limits', () => {
