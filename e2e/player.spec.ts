@@ -154,6 +154,24 @@ test('a failed load offers Retry, and an early Start shows the download', async 
   await expectPlaying(page);
 });
 
+test('Start plays what was stitched while she read about it', async ({ page }) => {
+  await serveLibraryOf(page, strength);
+  await seedRecords(page, { profile: aProfile(), fit: STANDARD_FIT });
+  await page.addInitScript(`
+    window.stitches = 0;
+    Blob = class extends Blob {
+      constructor(parts, options) {
+        super(parts, options);
+        if (this.type === 'video/mp4') stitches++;
+      }
+    };`);
+  await page.goto(`/video#${strength.id}`);
+  await expect.poll(() => page.evaluate('stitches')).toBe(1);
+  await button(page, 'Start').click();
+  await expectPlaying(page);
+  expect(await page.evaluate('stitches')).toBe(1);
+});
+
 test('a damaged checkpoint never blocks launch', async ({ page }) => {
   await serveLibraryOf(page, strength);
   await seedRecords(page, { profile: aProfile() });

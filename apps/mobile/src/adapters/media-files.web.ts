@@ -1,16 +1,14 @@
 import { isWebPage, SNIFF_BYTES } from '@coach/core/playback/web-page';
-import { stitchParts } from '@coach/core/stitch/stitch-parts';
 import { md5 as md5Of } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { clear, createStore, delMany, get, keys, set } from 'idb-keyval';
 import { BadDownloadError, StorageFullError, type MediaFiles } from '@/services/media';
-import { stitchedBlob } from './stitched-blob';
+import { AS_VIDEO, blobStitcher } from './stitched-blob';
 
 /** Only a film is kept as a Blob: it is too big for memory, but Safari stores no Blob in a private window. */
 type Contents = ArrayBuffer | Blob;
 
 const NOT_FOUND = 404;
-const AS_VIDEO = { type: 'video/mp4' };
 
 async function isSound(contents: Contents | undefined, md5: string | undefined): Promise<boolean> {
   if (md5) return contents instanceof ArrayBuffer && bytesToHex(md5Of(new Uint8Array(contents))) === md5;
@@ -66,14 +64,7 @@ export function mediaFiles(): MediaFiles {
     write: (path, contents) => write(path, typeof contents === 'string' ? contents : new Blob([contents])),
     join: async (parts, path) => write(path, new Blob(await Promise.all(parts.map(read)), AS_VIDEO)),
 
-    async stitch(timeline) {
-      const parts = await stitchParts(
-        timeline,
-        async (path) => new Uint8Array(await read<ArrayBuffer>(path)),
-      );
-      const uri = URL.createObjectURL(stitchedBlob(parts, AS_VIDEO));
-      return { uri, release: () => URL.revokeObjectURL(uri) };
-    },
+    ...blobStitcher(async (path) => new Uint8Array(await read<ArrayBuffer>(path))),
 
     isIntact: async ({ path, md5 }) => isSound(await get<Contents>(path, store), md5),
 

@@ -1,6 +1,5 @@
-import { clipPath } from '@coach/core/catalogue/move';
 import { isWorkout, type Video } from '@coach/core/catalogue/video';
-import { clipsOf } from '@coach/core/cut/clips';
+import { hasClipsOf } from '@coach/core/cut/clips';
 import { cut } from '@coach/core/cut/cut';
 import { downloadedShare, filmOf } from '@coach/core/playback/download-order';
 import type { Fit } from '@coach/core/profile/fit';
@@ -17,7 +16,7 @@ export function usePlaysOffline(fit: Fit): (video: Video) => boolean {
     const hasEveryClip = downloadedShare(orderOf(catalogue), held) === 1;
     return (video) => {
       if (!isWorkout(video)) return held.has(filmOf(video).path);
-      return hasEveryClip || clipsOf(cut(video, catalogue, { fit })).every((clip) => held.has(clipPath(clip)));
+      return hasEveryClip || hasClipsOf(cut(video, catalogue, { fit }), held);
     };
   }, [catalogue, fit, held]);
 }

@@ -1,6 +1,6 @@
 import { isWorkout, type Video } from '@coach/core/catalogue/video';
 import { cut } from '@coach/core/cut/cut';
-import type { Swap } from '@coach/core/cut/timeline';
+import type { Swap, Timeline } from '@coach/core/cut/timeline';
 import { targetsOf } from '@coach/core/plan/pace';
 import type { Plan, PlanDay } from '@coach/core/plan/plan';
 import type { WorkoutLog } from '@coach/core/records/log';
@@ -16,6 +16,7 @@ export interface DayWorkout {
   video?: Video;
   /** The length of her cut or, on a done day, of what she did. */
   length?: string;
+  timeline?: Timeline;
   swaps?: Swap[];
   log?: WorkoutLog;
 }
@@ -37,6 +38,6 @@ export function useDayWorkout(plan: Plan, day: PlanDay, { easier, shorter }: Adj
     const targets = targetsOf(plan, day, fit);
     const timeline = isWorkout(video) ? cut(video, catalogue, { fit, targets, easier, shorter }) : undefined;
     const length = formatMinutes((timeline ?? video).durationSec);
-    return { title: video.title, video, length, swaps: timeline?.swaps };
+    return { title: video.title, video, length, timeline, swaps: timeline?.swaps };
   }, [catalogue, fit, plan, day, log, easier, shorter]);
 }

@@ -45,6 +45,8 @@ export interface MediaFiles {
   join(parts: string[], path: string): Promise<void>;
   /** Joins the timeline's clips, which must all be on the device, into one MP4. */
   stitch(timeline: Timeline): Promise<PlayableFile>;
+  /** Does the work of the next `stitch` now. A phone does not: it would write a large file for every glance. */
+  stitchAhead?(timeline: Timeline): void;
   /** Whether the file is still there and would pass a download's check. */
   isIntact(file: Download): Promise<boolean>;
   remove(paths: string[]): Promise<void>;

@@ -1,4 +1,4 @@
-import type { Clip } from '../catalogue/move';
+import { clipPath, type Clip } from '../catalogue/move';
 import type { Timeline } from './timeline';
 
 /** The different clips that a cut plays. */
@@ -8,4 +8,8 @@ export function clipsOf(timeline: Timeline): Clip[] {
     for (const { clip } of shots) clips.set(clip.md5, clip);
   }
   return [...clips.values()];
+}
+
+export function hasClipsOf(timeline: Timeline, paths: ReadonlySet<string>): boolean {
+  return clipsOf(timeline).every((clip) => paths.has(clipPath(clip)));
 }

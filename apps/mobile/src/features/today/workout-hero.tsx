@@ -5,6 +5,7 @@ import Feather from 'lucide-react-native/icons/feather';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
+import { useStitchAhead } from '@/media/use-stitch-ahead';
 import { Hero } from '@/planning/hero';
 import { openDay, playDay } from '@/planning/routes';
 import { useDayWorkout } from '@/planning/use-day-workout';
@@ -16,7 +17,8 @@ import { LEVEL_LABEL } from '@/ui/labels';
 export function WorkoutHero({ plan, day }: { plan: Plan; day: PlanDay }): ReactNode {
   const [easier, setEasier] = useState(false);
   const [shorter, setShorter] = useState(false);
-  const { title, video, length, swaps } = useDayWorkout(plan, day, { easier, shorter });
+  const { title, video, length, timeline, swaps } = useDayWorkout(plan, day, { easier, shorter });
+  useStitchAhead(timeline);
 
   return (
     <Hero

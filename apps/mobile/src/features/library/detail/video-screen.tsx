@@ -6,6 +6,7 @@ import { equipmentFor } from '@coach/core/workout/equipment';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useCatalogue, useVideo } from '@/media/catalogue';
 import { COVER_RATIO, VideoStill } from '@/media/stills';
+import { useStitchAhead } from '@/media/use-stitch-ahead';
 import { useVideoRoute } from '@/media/video-routes';
 import { OverCapsNote } from '@/planning/caps-note';
 import { LaterDayNote } from '@/planning/later-day-note';
@@ -38,6 +39,7 @@ function VideoDetail({ video }: { video: Video }): ReactNode {
     () => (isWorkout(video) ? cut(video, catalogue, { ...choices, fit }) : undefined),
     [video, catalogue, fit, choices],
   );
+  useStitchAhead(timeline);
 
   const buttons = <StartButtons video={video} />;
   const contents = (
