@@ -133,6 +133,7 @@ test('a filmed video says that it cannot be changed for her', async ({ page }) =
   await expect(
     page.getByText('It isn’t marked as suitable for pregnancy, so I keep it out of your plan.'),
   ).toBeVisible();
+  await expect(page.getByText('tells our server which one you chose')).toBeVisible();
 });
 
 test('offline, the Library shows its banner and just what will play, with thumbnails', async ({

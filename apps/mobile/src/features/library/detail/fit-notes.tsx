@@ -1,3 +1,4 @@
+import { audiencesOf } from '@coach/core/catalogue/audience';
 import type { Video } from '@coach/core/catalogue/video';
 import { suitabilityOf } from '@coach/core/cut/suitability';
 import type { Swap } from '@coach/core/cut/timeline';
@@ -6,6 +7,7 @@ import { EQUIPMENT, LIMITS, type Limit } from '@coach/core/profile/fit';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Eye from 'lucide-react-native/icons/eye';
 import Repeat from 'lucide-react-native/icons/repeat-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -60,12 +62,15 @@ export function SwapNotes({ swaps }: { swaps: Swap[] }): ReactNode {
   );
 }
 
-/** Says whether a filmed video, which cannot be cut, suits her as it is. */
+/** Says whether a filmed video, which cannot be cut, suits her as it is, and what choosing it gives away. */
 export function FilmNotes({ video }: { video: Video }): ReactNode {
   const fit = useRecords((records) => records.fit);
   const { limits, missingEquipment } = suitabilityOf(video, useCatalogue().moveById, fit);
   return (
     <>
+      {(audiencesOf(video).length > 0 || fit.limits.length > 0) && (
+        <Note icon={Eye}>Streaming or downloading this video tells our server which one you chose.</Note>
+      )}
       {limits.length > 0 && (
         <Note icon={TriangleAlert}>
           {`This video is filmed, so I can’t swap its moves. It isn’t marked as suitable ${forLimits(limits)}, so I keep it out of your plan.`}
