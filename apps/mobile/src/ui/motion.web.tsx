@@ -18,8 +18,8 @@ function load(): void {
 export function MotionRoot({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     // Safari has no idle callback.
-    const whenIdle = window.requestIdleCallback ?? setTimeout;
-    whenIdle(load);
+    if ('requestIdleCallback' in window) requestIdleCallback(load);
+    else load();
   }, []);
   return <Stack grow>{children}</Stack>;
 }
