@@ -8,7 +8,7 @@ import { aProfile } from '@coach/core/test/records';
 import { startBackend } from '../apps/server/test/backend';
 import { dayCards, storedSchedule } from './support/plan';
 import { expectPlaying, pictureOf, saveWorkout, seekTo, storedMedia, waitForMedia } from './support/player';
-import { readRecords, seedRecords } from './support/records';
+import { seedRecords } from './support/records';
 import { test as base, expect } from './support/test';
 
 const FILM_ID = 'filmed-by-the-lake';
