@@ -24,7 +24,7 @@ interface Props {
 export function Sheet({ title, subtitle, leading, onClose, children, footer }: Props): ReactNode {
   const colors = useColors('page');
   const insets = useSafeAreaInsets();
-  const { size, short, cramped } = useLayout();
+  const { size, short, cramped, largeText } = useLayout();
   const centred = size !== 'phone';
   const subheading = subtitle !== undefined && (
     <Text variant="small" color="muted">
