@@ -67,7 +67,7 @@ export function AfterWorkoutLayout({
             tone="deep"
             padding={24}
             gap={8}
-            style={[styles.hero, size === 'phone' && styles.tall, size === 'laptop' && styles.fill]}
+            style={[styles.hero, size === 'phone' && styles.tall, size === 'laptop' && styles.beside]}
           >
             {onResume && (
               <IconButton icon={ArrowLeft} label="Back to workout" onPress={onResume} style={styles.back} />
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
   tall: { flexGrow: 1 },
   column: { alignSelf: 'center', justifyContent: 'center', width: WIDTH.dialog, paddingBottom: 24 },
   split: { flexDirection: 'row', alignItems: 'center', gap: 24, width: 2 * WIDTH.dialog, paddingTop: 24 },
+  beside: { flex: 1, alignSelf: 'stretch' },
   hero: { alignItems: 'center', justifyContent: 'center', minHeight: 200 },
   back: { position: 'absolute', top: 12, left: 20 },
   leave: { position: 'absolute', top: 12, right: 20 },

@@ -23,6 +23,9 @@ const TIMER = { width: 340, height: 144 };
 /** The height of all but the countdown. Upright, that takes in the least stage worth having. */
 const OTHER_HEIGHT = { landscape: 256, upright: 470 };
 
+/** The part of that which grows with her text size. */
+const WORDS_HEIGHT = 100;
+
 export function usePanelSize(): PanelSize {
   const { width: windowWidth, height: windowHeight, fontScale, landscape, size } = useLayout();
   const insets = useSafeAreaInsets();
@@ -32,7 +35,8 @@ export function usePanelSize(): PanelSize {
     ? Math.max(windowWidth / 2 - insets.right - 2 * padding, FOUR_BUTTONS_WIDTH)
     : windowWidth - 2 * padding;
   const height = windowHeight - insets.top - insets.bottom;
-  const timerHeight = height - OTHER_HEIGHT[landscape ? 'landscape' : 'upright'] * typeScale;
+  const otherHeight = OTHER_HEIGHT[landscape ? 'landscape' : 'upright'] + WORDS_HEIGHT * (fontScale - 1);
+  const timerHeight = height - otherHeight * typeScale;
   return {
     landscape,
     padding,

@@ -19,11 +19,13 @@ import { GroundContext } from '@/ui/theme';
 import { FadingControls } from './fading-controls';
 
 const SKIP_SEC = 15;
+/** Any larger, and the title would hide the film. */
+const MOST_GROWTH = 1.5;
 
 function TimeLeft({ playback }: { playback: Playback }): ReactNode {
   const leftSec = playback.durationSec - useWholeSeconds(playback);
   return (
-    <Text role="timer" variant="small" centered style={styles.ticking}>
+    <Text role="timer" variant="small" centered maxFontSizeMultiplier={MOST_GROWTH} style={styles.ticking}>
       {formatCountdown(leftSec)} left
     </Text>
   );
@@ -48,7 +50,7 @@ export function FilmPlayer({ playback, onClose }: { playback: Playback; onClose:
           <Inline gap={8} style={[band, { paddingTop: insets.top + 12, paddingBottom: 12 }]}>
             <IconButton icon={X} label="End workout" onPress={onClose} />
             <Stack grow>
-              <Text variant="strong" level={1} centered>
+              <Text variant="strong" level={1} centered maxFontSizeMultiplier={MOST_GROWTH}>
                 {playback.video.title}
               </Text>
               <TimeLeft playback={playback} />

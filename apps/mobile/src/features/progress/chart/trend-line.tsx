@@ -31,12 +31,13 @@ export function TrendLine({ plot, points, ink, shaded }: Props): ReactNode {
         height={PLOT_HEIGHT + RESERVED_HEIGHT}
         yGutter={0}
         shape={curveLinear}
+        // In a browser it also lays out an empty drawing 300 points wide.
+        style={{ width: plot.width, overflow: 'hidden' }}
       >
         {shaded && <Shade motion={motion} ink={ink} />}
         <LineChart.Path
           color={ink}
           width={2.5}
-          widthOffset={0}
           showInactivePath={false}
           animationDuration={0}
           pathProps={STILL_LINE}
