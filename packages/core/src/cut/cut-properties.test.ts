@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { shippedCatalogue } from '../../test/media';
 import { FPS, type Move } from '../catalogue/move';
-import { levelRank } from '../catalogue/terms';
+import { CATEGORIES, levelRank } from '../catalogue/terms';
 import { traitsOf } from '../catalogue/traits';
 import { isWorkout, type Workout } from '../catalogue/video';
 import { sumOf } from '../numbers';
@@ -57,11 +57,12 @@ function forAnyCut(check: (workout: Workout, options: CutOptions) => void) {
   fc.assert(property, { numRuns: 400 });
 }
 
-test('no workout holds a move that is ruled out for her, under any combination of limits', () => {
+test.each(CATEGORIES)('under any limits, no %s workout holds a move that is ruled out', (category) => {
+  const ofCategory = workouts.filter((workout) => workout.category === category);
   // The combinations of equipment take turns, out of step with the limits.
   const kits = [...subsetsOf(EQUIPMENT), []];
   const faults = subsetsOf(LIMITS).flatMap((limits, turn) =>
-    workouts.flatMap((workout) => {
+    ofCategory.flatMap((workout) => {
       const fit = { limits, equipment: kits[turn % kits.length] };
       const wrong = cut(workout, catalogue, { fit }).segments.find(({ move }) => isRuledOut(move, fit));
       return wrong ? [`${workout.id} has ${wrong.move.id} for ${limits.join()}`] : [];

@@ -133,6 +133,17 @@ describe('swaps', () => {
     expect(moves.map(({ position }) => position).join(' ')).toMatch(/^supine seated( standing)+$/);
   });
 
+  test.each(['hips-b20a', 'core-b20a', 'recovery-i20a'])(
+    'while she has another floor move, the pregnancy cut of %s has none twice running',
+    (id) => {
+      const { segments } = cut(catalogue.videoById.get(id) as Workout, catalogue, {
+        fit: withLimits('pregnant'),
+      });
+      const turns = segments.filter(({ kind, side }) => kind === 'move' && side !== 'second');
+      expect(turns.find(({ move }, index) => move === turns[index + 1]?.move)?.move.id).toBeUndefined();
+    },
+  );
+
   test('a seated workout stays seated', () => {
     const fit = { ...STANDARD_FIT, limits: ['knees' as const] };
     const { segments, swaps } = cut(catalogue.videoById.get('chair-stretch-b10a') as Workout, catalogue, {

@@ -3,7 +3,7 @@ import { isDemanding, levelRank } from '../catalogue/terms';
 import { sumOf } from '../numbers';
 import { remembered } from '../remembered';
 import type { Block } from '../workout/blocks';
-import { isOnFloor, postureOf } from '../workout/posture';
+import { changeSec, isOnFloor, postureOf } from '../workout/posture';
 import { hasTwoSides, perSide } from '../workout/sides';
 import { HOLD_SEC, isStillness } from '../workout/thresholds';
 import type { Repertoire } from './repertoire';
@@ -14,6 +14,10 @@ export interface Place {
   sec: number;
   /** Whether it has to be on the floor or off it, even at the cost of being a different kind of move. */
   mustBeOnFloor: boolean | undefined;
+  previous: Move | undefined;
+  /** Whether a backbend is still waiting for its neutral pose. */
+  mustBeNeutral: boolean;
+  /** The moves just before and after it, in any round and across the ends of its block. */
   neighbours: (Move | undefined)[];
   inBlock: ReadonlySet<Move>;
   inWorkout: ReadonlySet<Move>;
@@ -24,6 +28,16 @@ interface Candidate {
   onFloor: boolean;
   likeness: number;
 }
+
+/** When her moves are too few to keep every rule, the lightest gives way. */
+const WEIGHT = {
+  floor: 1600,
+  posture: 800,
+  neutral: 400,
+  shortHold: 200,
+  repeat: 100,
+  shortSide: 50,
+} as const;
 
 function isHarder(move: Move, than: Move): boolean {
   const addsLoad = move.equipment.includes('dumbbells') && !than.equipment.includes('dumbbells');
@@ -44,7 +58,7 @@ function belongs(move: Move, original: Move, { part, style }: Block): boolean {
 function likenessOf(move: Move, original: Move, { style }: Block): number {
   const merits: [holds: boolean, points: number][] = [
     [isOnFloor(move) === isOnFloor(original), 4],
-    [postureOf(move) === postureOf(original), style === 'sets' ? 0 : 70],
+    [postureOf(move) === postureOf(original), style === 'sets' ? 0 : WEIGHT.posture],
     [move.focus === original.focus, style === 'sets' ? 60 : 4],
     [move.pattern === original.pattern, 8],
     [hasTwoSides(move) === hasTwoSides(original), 5],
@@ -69,12 +83,20 @@ function candidatesFor(original: Move, block: Block, repertoire: Repertoire): Ca
   );
 }
 
+/** Whether each side would get too little of the slot, once she has got into position. */
+export function isRushed(move: Move, { block, sec, previous }: Place): boolean {
+  if (!hasTwoSides(move)) return false;
+  const lostSec = Math.max(0, changeSec(previous ?? move, move) - block.rest);
+  return perSide(move, sec - lostSec) < HOLD_SEC.min;
+}
+
 function drawbackOf({ move, onFloor }: Candidate, place: Place): number {
-  const isRushed = hasTwoSides(move) && perSide(move, place.sec) < HOLD_SEC.min;
+  const rushWeight = move.mode === 'hold' ? WEIGHT.shortHold : WEIGHT.shortSide;
   return (
-    (onFloor === (place.mustBeOnFloor ?? onFloor) ? 0 : 100) +
-    (isRushed ? 25 : 0) +
-    (place.neighbours.includes(move) ? 35 : 0) +
+    (onFloor === (place.mustBeOnFloor ?? onFloor) ? 0 : WEIGHT.floor) +
+    (place.mustBeNeutral && move.pattern !== 'neutral' ? WEIGHT.neutral : 0) +
+    (isRushed(move, place) ? rushWeight : 0) +
+    (place.neighbours.includes(move) ? WEIGHT.repeat : 0) +
     (place.inBlock.has(move) ? 8 : 0) +
     (place.inWorkout.has(move) ? 5 : 0)
   );

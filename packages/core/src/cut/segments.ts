@@ -47,6 +47,12 @@ function workIn(slot: Slot<CutStep>, availableSec: number, rests: Rests): Piece[
   ];
 }
 
+/** A yoga class's final rest keeps its whole length: the pose before it ends in time for her to lie down. */
+function settlingSec(move: Move, next: Slot<CutStep> | undefined): number {
+  if (next?.block.phase !== 'rest') return 0;
+  return Math.max(0, changeSec(move, herMove(next.step)) - next.restSec);
+}
+
 /**
  * Fills each slot with her move. Where that move takes longer to get to than the slot's own, the time comes
  * out of its work, and what it leaves over joins the next rest: no slot moves.
@@ -64,7 +70,7 @@ export function segmentsOf(blocks: CutBlock[], repertoire: Repertoire, rests: Re
     const start = Math.max(slotEnd + slot.restSec, now + changeSec(last, move));
     slotEnd += slotSec(slot);
 
-    const pieces = workIn(slot, slotEnd - start, rests);
+    const pieces = workIn(slot, slotEnd - start - settlingSec(move, slots[index + 1]), rests);
     const spareSec = slotEnd - start - sumOf(pieces, (piece) => piece.durationSec);
     if (index === slots.length - 1 && spareSec > 0) pieces.push(pause(move, spareSec, rests));
     if (start > now)

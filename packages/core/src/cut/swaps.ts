@@ -4,7 +4,7 @@ import { isOnFloor } from '../workout/posture';
 import { isStillness } from '../workout/thresholds';
 import { herMove, type CutBlock, type CutStep } from './cut-block';
 import type { Repertoire } from './repertoire';
-import { replacementFor, type Place } from './replacement';
+import { isRushed, replacementFor, type Place } from './replacement';
 import type { Swap } from './timeline';
 
 function swapped(step: CutStep, to: Move, { obstacles }: Repertoire): CutStep {
@@ -33,16 +33,24 @@ function mayGetUp(lastMoves: Move[], { obstacles }: Repertoire): boolean {
   return lastMoves.filter(isOnFloor).every((move) => obstacles.get(move) && !isStillness(move));
 }
 
-/** When the floor stretches that suit her run out, a cool-down ends standing and does not repeat them. */
+/** When the floor stretches that suit her run out, a cool-down ends standing, with none repeated or rushed. */
 function onTheWayUp(original: Move, place: Place, repertoire: Repertoire): Move {
   const move = replacementFor(original, place, repertoire);
-  const [previous] = place.neighbours;
-  return place.inBlock.has(move) || (previous && !isOnFloor(previous))
+  const hasRunOut = place.inBlock.has(move) || move === place.previous || isRushed(move, place);
+  return hasRunOut || (place.previous && !isOnFloor(place.previous))
     ? replacementFor(original, { ...place, mustBeOnFloor: false }, repertoire)
     : move;
 }
 
-const goesUpAndDown = (steps: CutStep[]): boolean => new Set(steps.map(herMove).map(isOnFloor)).size > 1;
+/** Whether the pose between these is the last chance of a neutral one within two of a backbend. */
+function needsNeutral(before: Move[], next: Move | undefined): boolean {
+  const previous = before.at(-1)?.pattern;
+  if (before.at(-2)?.pattern === 'backbend' && previous !== 'neutral') return true;
+  return previous === 'backbend' && next?.pattern !== 'neutral';
+}
+
+const isDown = (step: CutStep): boolean => isOnFloor(herMove(step));
+const goesUpAndDown = (steps: CutStep[]): boolean => steps.some(isDown) && !steps.every(isDown);
 
 /** Eases the moves if she asked for that, and then replaces whatever is ruled out for her. */
 export function withHerMoves(
@@ -51,20 +59,31 @@ export function withHerMoves(
   { easier, keepsSlots }: { easier: boolean; keepsSlots: boolean },
 ): CutBlock[] {
   const inWorkout = new Set(movesIn(blocks));
+  const mayChange = (step: CutStep): boolean => easier || repertoire.obstacles.get(step.move) !== undefined;
+  const chosen: Move[] = [];
 
   function herSteps(block: CutBlock, mustBeOnFloor?: boolean): CutStep[] {
     const moves = block.steps.map(herMove);
+    const afterBlock = blocks[blocks.indexOf(block) + 1]?.steps[0]?.move;
     const inBlock = new Set(
       moves.filter((move) => !easier || easierIn(block, move, repertoire).length === 0),
     );
+
+    function placeAt(index: number, sec: number): Place {
+      const before = chosen.slice(-2).concat(moves.slice(0, index));
+      const previous = before.at(-1);
+      const next = moves[index + 1] ?? afterBlock;
+      const neighbours = [previous, next];
+      if (block.rounds > 1) neighbours.push(moves.at(index - 1), moves[(index + 1) % moves.length]);
+      const mustBeNeutral = needsNeutral(before, next);
+      return { block, sec, mustBeOnFloor, previous, mustBeNeutral, neighbours, inBlock, inWorkout };
+    }
+
     return block.steps.map((step, index) => {
-      const neighbours = [index - 1, index + 1].map((at) =>
-        block.rounds > 1 ? moves.at(at % moves.length) : moves[at],
-      );
-      const place = { block, sec: step.sec, mustBeOnFloor, neighbours, inBlock, inWorkout };
+      if (!mayChange(step)) return step;
+      const place = placeAt(index, step.sec);
       const eased = easier ? easedToday(step.move, place, repertoire) : step.move;
-      const replace =
-        block === blocks.at(-1) && mayGetUp(moves.slice(index), repertoire) ? onTheWayUp : replacementFor;
+      const replace = !afterBlock && mayGetUp(moves.slice(index), repertoire) ? onTheWayUp : replacementFor;
       const move = repertoire.obstacles.get(eased) ? replace(eased, place, repertoire) : eased;
       moves[index] = move;
       inBlock.add(move);
@@ -72,15 +91,25 @@ export function withHerMoves(
     });
   }
 
-  return blocks.map((block) => {
-    if (!easier && !block.steps.some((step) => repertoire.obstacles.get(step.move))) return block;
+  /** Where moves cannot be reordered, a circuit is all standing or all floor, and once down she stays down. */
+  function stepsOnOneLevel(block: CutBlock): CutStep[] {
+    const last = chosen.at(-1);
+    if (last && isOnFloor(last) && block.steps.every(isDown)) return herSteps(block, true);
     let steps = herSteps(block);
-    // Where moves cannot be reordered, a circuit is all standing or all floor: never a climb in every round.
-    for (const onFloor of keepsSlots && isMain(block) ? [false, true] : []) {
+    for (const onFloor of [false, true]) {
       if (goesUpAndDown(steps)) steps = herSteps(block, onFloor);
     }
-    for (const step of steps) inWorkout.add(herMove(step));
-    return { ...block, steps };
+    return steps;
+  }
+
+  return blocks.map((block) => {
+    let { steps } = block;
+    if (steps.some(mayChange)) steps = keepsSlots && isMain(block) ? stepsOnOneLevel(block) : herSteps(block);
+    for (const step of steps) {
+      chosen.push(herMove(step));
+      if (step.swap) inWorkout.add(step.swap.to);
+    }
+    return steps === block.steps ? block : { ...block, steps };
   });
 }
 
