@@ -49,6 +49,8 @@ export function Hero({
 }: Props): ReactNode {
   const { size, height, fontScale, cramped } = useLayout();
   const stillHeight = clamp(height - OTHER_HEIGHT, STILL_HEIGHT.least, STILL_HEIGHT[size]);
+  // A title that would need three lines beside the action goes above it.
+  const titleWidth = Math.max(160, 8 * title.length);
   const isFilm = video !== undefined && !isWorkout(video);
   return (
     <View style={styles.hero}>
@@ -64,7 +66,7 @@ export function Hero({
       </Stage>
       <Surface tone="deep" radius="none" gap={12}>
         <Inline wrap gap={12}>
-          <Stack style={[styles.titles, { flexBasis: 160 * fontScale }]}>
+          <Stack style={[styles.titles, { flexBasis: titleWidth * fontScale }]}>
             <Text variant="title" level={2}>
               {title}
             </Text>
