@@ -1,0 +1,69 @@
+import { join } from 'node:path';
+import { expect, type Locator, type Page } from '@playwright/test';
+import axe from 'axe-core';
+import { PHONE } from './browser';
+import { layoutFaults } from './layout-faults';
+
+interface Display {
+  width: number;
+  height: number;
+  /** The browser's font-size setting. */
+  fontSize?: number;
+}
+
+/** A folder for pictures of every screen, to go through by eye. */
+export const TOUR_PICTURES = process.env.TOUR_PICTURES;
+
+export const LARGE_TEXT: Display = { width: 320, height: 640, fontSize: 32 };
+const TIGHT = { narrow: { width: 320, height: 568 }, 'large-text': LARGE_TEXT };
+const ROOMY = {
+  landscape: { width: 844, height: 390 },
+  tablet: { width: 820, height: 1180 },
+  laptop: { width: 1280, height: 800 },
+};
+const DISPLAYS: Record<string, Display> = TOUR_PICTURES ? { ...TIGHT, ...ROOMY } : TIGHT;
+
+const twoFrames = () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+
+export async function showOn(page: Page, { fontSize = 16, ...viewport }: Display): Promise<void> {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+  await page.setViewportSize(viewport);
+  await page.evaluate(twoFrames);
+}
+
+async function axeFaults(page: Page, options: axe.RunOptions = {}): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(async (chosen) => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'], preload: false, ...chosen });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id} ${html} ${failureSummary}`));
+  }, options);
+}
+
+/** Checks the screen that `landmark` appears on: with axe in light and dark, and its layout on each display. */
+export async function inspect(name: string, landmark: Locator): Promise<void> {
+  const page = landmark.page();
+  const faults = new Set<string>();
+
+  async function note(display: string, found: string[]): Promise<void> {
+    for (const fault of found) faults.add(`${display}: ${fault}`);
+    if (TOUR_PICTURES) await page.screenshot({ path: join(TOUR_PICTURES, display, `${name}.jpg`) });
+  }
+
+  await landmark.first().waitFor();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.evaluate(twoFrames);
+  await note('dark', await axeFaults(page, { runOnly: ['color-contrast'] }));
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.evaluate(twoFrames);
+  await note('light', [...(await axeFaults(page)), ...(await page.evaluate(layoutFaults))]);
+
+  for (const [display, size] of Object.entries(DISPLAYS)) {
+    await showOn(page, size);
+    await note(display, await page.evaluate(layoutFaults));
+  }
+  await showOn(page, PHONE.viewport);
+  expect.soft([...faults], name).toEqual([]);
+}
