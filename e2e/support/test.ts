@@ -16,7 +16,7 @@ export const test = base.extend<Fixtures, { server: Backend }>({
   server: [
     async ({}, provide) => {
       // What `npm run build` made, unless WEB_DIR names another export: then the server runs from source.
-      const { WEB_DIR } = process.env;
+      const WEB_DIR = process.env.WEB_DIR;
       const server = await (WEB_DIR ? startBackend({ WEB_DIR }) : startBackend({}, BUILT));
       await provide(server);
       await server.stop();
