@@ -50,7 +50,7 @@ function memoryDocuments(): Documents {
   };
 }
 
-export function testDataServices(records: Partial<Records> = {}): DataServices {
+function testDataServices(records: Partial<Records> = {}): DataServices {
   const storage = memoryStorage();
   if (!openRecordStore(storage).change(() => records)) throw new Error('These records break their schemas');
   return {

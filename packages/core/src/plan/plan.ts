@@ -10,7 +10,6 @@ export const WEEKS = [1, 2, 3, 4] as const;
 export const TENTHS = { min: 7, standard: 10, max: 13 } as const;
 
 const baselineSchema = z.object({ sets: z.int().positive(), reps: z.int().positive() });
-export type Baseline = z.infer<typeof baselineSchema>;
 
 /** A workout day has a `videoId`. A day with neither that nor `isRest` is one that she emptied. */
 export const planDaySchema = z.object({

@@ -6,7 +6,7 @@ export const goalSchema = z.enum(GOALS);
 export type Goal = z.infer<typeof goalSchema>;
 
 export const AGE = { min: 13, max: 100, adult: 18, senior: 60 } as const;
-export const DAYS_PER_WEEK = { min: 2, max: 6 } as const;
+const DAYS_PER_WEEK = { min: 2, max: 6 } as const;
 export const MINUTES_PER_SESSION = { min: 10, max: 60 } as const;
 
 /** All that a planner learns about her. */
