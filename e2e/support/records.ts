@@ -1,3 +1,4 @@
+import { EMPTY_CHECKSUM, toggled } from '@coach/core/records/checksum';
 import { changedEntries, schemaAt, withEntries, type Entries } from '@coach/core/records/entries';
 import { NO_RECORDS, RECORDS_VERSION, type Records } from '@coach/core/records/records';
 import type { Page } from '@playwright/test';
@@ -19,11 +20,12 @@ export async function seedStorage(page: Page, texts: Record<string, string>): Pr
 
 /** Adds these records to the store before the app next starts. */
 export async function seedRecords(page: Page, records: Partial<Records>): Promise<void> {
-  const texts: Record<string, string> = { version: String(RECORDS_VERSION) };
+  const texts: Record<string, string> = {};
   for (const [key, record] of changedEntries(NO_RECORDS, records)) {
     texts[key] = JSON.stringify(schemaAt(key)?.parse(record));
   }
-  await seedStorage(page, texts);
+  const checksum = toggled(EMPTY_CHECKSUM, Object.entries(texts));
+  await seedStorage(page, { version: String(RECORDS_VERSION), ...texts, checksum: String(checksum) });
 }
 
 /** The raw text under every store key. */

@@ -1,4 +1,4 @@
-import { withLog } from '@coach/core/records/log';
+import { withLog, workoutLogSchema } from '@coach/core/records/log';
 import { NO_RECORDS } from '@coach/core/records/records';
 import { anyRecords } from '@coach/core/test/any-records';
 import { aLog, aProfile, sketchedPlan } from '@coach/core/test/records';
@@ -43,10 +43,15 @@ test('saving a log writes that log and no other record', () => {
   const storage = memoryStorage(usedStorage());
   const write = jest.spyOn(storage, 'write');
   openRecordStore(storage).change(({ logs }) => ({ logs: withLog(logs, tuesday), profile: aProfile() }));
-  expect(write.mock.calls.map(([key]) => key)).toEqual(['version', `logs/${tuesday.id}`, 'revision']);
+  expect(write.mock.calls.map(([key]) => key)).toEqual([
+    'version',
+    `logs/${tuesday.id}`,
+    'checksum',
+    'revision',
+  ]);
 });
 
-test.each(['version', `logs/${tuesday.id}`, 'plans/new', 'profile', 'revision'])(
+test.each(['version', `logs/${tuesday.id}`, 'plans/new', 'profile', 'checksum', 'revision'])(
   'a write that fails at %s leaves memory and storage as they were',
   (failing) => {
     const texts = usedStorage();
@@ -78,6 +83,20 @@ test('a record that could never be read back is not written', () => {
   expect(open(texts).records().logs).toEqual([monday]);
 });
 
+test('a launch does not check again what was checked as it was saved', () => {
+  const texts = usedStorage();
+  open(texts).change(() => ({ logs: [wednesday, { ...monday, effort: 9 }] }));
+  open(texts).change(({ logs }) => ({ logs: logs.slice(1) }));
+  const parse = jest.spyOn(workoutLogSchema, 'parse');
+  expect(open(texts).records().logs).toEqual([{ ...monday, effort: 9 }]);
+  expect(parse).not.toHaveBeenCalled();
+
+  texts.delete('checksum');
+  open(texts);
+  expect(parse).toHaveBeenCalledTimes(1);
+  parse.mockRestore();
+});
+
 describe('an unreadable record', () => {
   const damaged = () =>
     usedStorage().set('profile', '{"id":"profile-1","ag').set('logs/odd', '{"effort":11}');
@@ -89,6 +108,14 @@ describe('an unreadable record', () => {
       records: { profile: null, logs: [monday] },
       unreadable: ['profile', 'logs/odd'],
     });
+  });
+
+  test('is found when the damage leaves it good JSON, and still after other saves', () => {
+    const key = `logs/${monday.id}`;
+    const texts = usedStorage().set(key, JSON.stringify({ ...monday, effort: 0 }));
+    expect(open(texts).state.getState()).toMatchObject({ records: { logs: [] }, unreadable: [key] });
+    open(texts).change(() => ({ logs: [tuesday] }));
+    expect(open(texts).state.getState()).toMatchObject({ records: { logs: [tuesday] }, unreadable: [key] });
   });
 
   test('is copied aside before a new one takes its place', () => {
