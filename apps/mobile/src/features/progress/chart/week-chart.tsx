@@ -1,5 +1,5 @@
 import type { Week } from '@coach/core/progress/weeks';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Inline, Stack } from '@/ui/stack';
 import { Surface } from '@/ui/surface';
@@ -11,6 +11,7 @@ import { Grid, ValueAxis, WeekAxis } from './axes';
 import { Dots } from './dots';
 import { PLOT_HEIGHT, plotOf } from './plot';
 import { TrendLine } from './trend-line';
+import { useWidth } from './use-width';
 
 interface Props {
   title: string;
@@ -36,7 +37,7 @@ export function WeekChart({
   accumulates = false,
 }: Props): ReactNode {
   const ink = useColors()[color];
-  const [width, setWidth] = useState(0);
+  const [width, measured] = useWidth();
   const plot = plotOf(width, weeks.length, ticks);
   const now = weeks.length - 1;
   const points = values.flatMap((value, index) => (value === null ? [] : { index, value }));
@@ -55,9 +56,8 @@ export function WeekChart({
       </Inline>
       <Inline accessible role="img" aria-label={spoken} align="flex-start" gap={8}>
         <ValueAxis plot={plot} ticks={ticks} />
-        {/* A screen behind another measures zero wide in a browser. Its chart stays as it was. */}
-        <Stack grow gap={8} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
-          <View style={{ height: PLOT_HEIGHT }}>
+        <Stack grow gap={8}>
+          <View style={{ height: PLOT_HEIGHT }} {...measured}>
             <Grid plot={plot} ticks={ticks} />
             {width > 0 && joined.length > 1 && (
               <TrendLine plot={plot} points={joined} ink={ink} shaded={accumulates} />
