@@ -1,7 +1,7 @@
 import { hasClipsOf } from '@coach/core/cut/clips';
 import type { Timeline } from '@coach/core/cut/timeline';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/services/services';
 import { downloadStore } from './downloads';
@@ -9,15 +9,24 @@ import { downloadStore } from './downloads';
 /** Lets the screen settle, and spares the work when she is only passing through. */
 const LINGER_MS = 400;
 
-/** Gets the cut that Start would play ready while she reads about it. */
-export function useStitchAhead(timeline: Timeline | undefined): void {
+/**
+ * Gets the cut that Start would play ready while she reads about it. Start calls the returned function in
+ * case she was quicker, so that the clips are read while the Player opens.
+ */
+export function useStitchAhead(timeline: Timeline | undefined): () => void {
   const { mediaFiles } = useServices();
   const isFocused = useIsFocused();
   const isHeld = useStore(downloadStore, ({ held }) => timeline && hasClipsOf(timeline, held));
 
+  const stitchNow = useCallback(() => {
+    if (timeline && isHeld) mediaFiles.stitchAhead?.(timeline);
+  }, [mediaFiles, timeline, isHeld]);
+
   useEffect(() => {
-    if (!timeline || !isFocused || !isHeld) return;
-    const timer = setTimeout(() => mediaFiles.stitchAhead?.(timeline), LINGER_MS);
+    if (!isFocused) return;
+    const timer = setTimeout(stitchNow, LINGER_MS);
     return () => clearTimeout(timer);
-  }, [mediaFiles, timeline, isFocused, isHeld]);
+  }, [stitchNow, isFocused]);
+
+  return stitchNow;
 }

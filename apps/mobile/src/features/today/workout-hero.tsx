@@ -18,7 +18,12 @@ export function WorkoutHero({ plan, day }: { plan: Plan; day: PlanDay }): ReactN
   const [easier, setEasier] = useState(false);
   const [shorter, setShorter] = useState(false);
   const { title, video, length, timeline, swaps } = useDayWorkout(plan, day, { easier, shorter });
-  useStitchAhead(timeline);
+  const stitchNow = useStitchAhead(timeline);
+
+  function start(): void {
+    stitchNow();
+    playDay(day, { easier, shorter });
+  }
 
   return (
     <Hero
@@ -28,15 +33,7 @@ export function WorkoutHero({ plan, day }: { plan: Plan; day: PlanDay }): ReactN
       video={video}
       swaps={swaps}
       link={{ label: `About ${title}`, onPress: () => openDay(day, { easier, shorter }) }}
-      action={
-        <Button
-          label="Start"
-          icon={Play}
-          iconFilled
-          disabled={!video}
-          onPress={() => playDay(day, { easier, shorter })}
-        />
-      }
+      action={<Button label="Start" icon={Play} iconFilled disabled={!video} onPress={start} />}
     >
       {video && isWorkout(video) && (
         <Columns min={140}>

@@ -11,10 +11,16 @@ import { Button } from '@/ui/button';
 import { Columns } from '@/ui/columns';
 import { Stack } from '@/ui/stack';
 
-export function StartButtons({ video }: { video: Video }): ReactNode {
+export function StartButtons({ video, onStart }: { video: Video; onStart: () => void }): ReactNode {
   const { day, easier, shorter } = useVideoRoute();
   const playsOffline = usePlaysOffline(useRecords((records) => records.fit));
   const isOnline = useOnline();
+
+  function start(): void {
+    onStart();
+    router.push(videoRoute('/player', video.id, { day, easier, shorter }));
+  }
+
   return (
     <Columns min={230}>
       <Button
@@ -23,7 +29,7 @@ export function StartButtons({ video }: { video: Video }): ReactNode {
         iconFilled
         disabled={!isOnline && !playsOffline(video)}
         reason="Not saved on this device yet"
-        onPress={() => router.push(videoRoute('/player', video.id, { day, easier, shorter }))}
+        onPress={start}
       />
       <Stack justify="center" style={{ flexGrow: 1 }}>
         <LiveButton label="Do live with a friend" videoId={video.id} host />

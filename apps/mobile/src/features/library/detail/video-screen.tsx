@@ -39,9 +39,9 @@ function VideoDetail({ video }: { video: Video }): ReactNode {
     () => (isWorkout(video) ? cut(video, catalogue, { ...choices, fit }) : undefined),
     [video, catalogue, fit, choices],
   );
-  useStitchAhead(timeline);
+  const stitchNow = useStitchAhead(timeline);
 
-  const buttons = <StartButtons video={video} />;
+  const buttons = <StartButtons video={video} onStart={stitchNow} />;
   const contents = (
     <>
       <VideoFacts
