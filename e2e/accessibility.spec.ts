@@ -44,9 +44,7 @@ async function inspectSheet(page: Page, name: string, opener: string | RegExp) {
 }
 
 // Storing every still would take longer than the checks, and changes no layout.
-test.beforeEach(async ({ context }) => {
-  if (!TOUR_PICTURES) await context.route('**/media/stills/*', () => {});
-});
+test.use({ downloads: TOUR_PICTURES ? 'stills' : 'none' });
 
 test('accessible, with nothing clipped: Onboarding', async ({ page }) => {
   await page.route('**/v1/plans', (route) => route.abort());
@@ -168,7 +166,7 @@ test('accessible, with nothing clipped: empty screens and a filmed video', async
 
 test('accessible, with nothing clipped: a workout that will not load', async ({ phoneOf }) => {
   const page = await phoneOf('Alexandra');
-  await page.route('**/media/clips/*', (route) => route.abort());
+  await page.route('**/media/{stills,clips}/*', (route) => route.abort());
   await page.goto(`/player#${workout.id}`);
   await inspect('player-failure', button(page, 'Retry'));
 });
@@ -198,7 +196,7 @@ test('the layout check finds a small control, a nameless one and text that does 
 });
 
 test.describe(() => {
-  test.use({ clips: true });
+  test.use({ downloads: 'all' });
 
   test('accessible, with nothing clipped: the Player', async ({ phoneOf }) => {
     const page = await phoneOf('Alexandra', { fit: PREGNANT });

@@ -42,6 +42,8 @@ function withdrawFilm(media: string) {
   writeFileSync(file, JSON.stringify(records.filter(({ id }) => id !== FILM_ID)));
 }
 
+test.use({ downloads: 'stills' });
+
 test('a filmed video goes from its file to the Player, is downloaded, and is withdrawn', async ({
   page,
   context,

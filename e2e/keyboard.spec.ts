@@ -105,7 +105,7 @@ test('Tab goes through the Library in order, and Back returns to the card that s
 });
 
 test.describe(() => {
-  test.use({ clips: true });
+  test.use({ downloads: 'all' });
 
   test('by keyboard alone she plays a workout, seeks, logs it and reads her charts', async ({ phoneOf }) => {
     const page = await phoneOf('Maya', { logs: [aLog()] });

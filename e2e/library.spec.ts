@@ -36,6 +36,8 @@ async function allowClips(page: Page, paths: string[]) {
   );
 }
 
+test.use({ downloads: 'stills' });
+
 test('acceptance 3: filtering by yoga, beginner and under 20 minutes, and clearing the filters', async ({
   page,
 }) => {

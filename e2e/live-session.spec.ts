@@ -16,7 +16,7 @@ import { expectPlaying, saveWorkout, seekTo, videoTime, waitForMedia } from './s
 import { readRecords } from './support/records';
 import { expect } from './support/test';
 
-test.use({ clips: true });
+test.use({ downloads: 'all' });
 test.slow();
 
 function planForToday() {

@@ -15,7 +15,7 @@ import { test, workout } from './support/live-test';
 import { expectPlaying, seekTo, videoTime } from './support/player';
 import { expect } from './support/test';
 
-test.use({ clips: true });
+test.use({ downloads: 'all' });
 test.slow();
 
 /** Passes her room's socket through the test, which can then read and lose messages by their type. */

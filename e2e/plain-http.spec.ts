@@ -12,7 +12,7 @@ const test = base.extend({
   baseURL: ({ server }, provide) => provide(server.url.replace('127.0.0.1', HOST)),
 });
 test.use({
-  clips: true,
+  downloads: 'all',
   launchOptions: launchOptions([`--host-resolver-rules=MAP ${HOST} 127.0.0.1`]),
 });
 

@@ -13,7 +13,7 @@ import { readRecords, seedRecords, seedStorage } from './support/records';
 import { serveLibraryOf } from './support/small-library';
 import { expect, test } from './support/test';
 
-test.use({ clips: true });
+test.use({ downloads: 'all' });
 
 const strength = shippedWorkout('strength', 10);
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });

@@ -9,7 +9,7 @@ import { readRecords, seedRecords } from './support/records';
 import { serveLibraryOf } from './support/small-library';
 import { expect, test } from './support/test';
 
-test.use({ clips: true });
+test.use({ downloads: 'all' });
 
 const catalogue = shippedCatalogue();
 /** Her weeks run from Monday 4 January, with a workout on their first day and their last. */

@@ -5,6 +5,8 @@ import { storedMedia } from './support/player';
 import { readRecords, seedRecords } from './support/records';
 import { expect, test } from './support/test';
 
+test.use({ downloads: 'stills' });
+
 test('a new name is just saved, a new goal brings the offer of a new plan, and a new limit holds', async ({
   page,
 }) => {

@@ -11,7 +11,7 @@ import { readRecords, seedRecords } from './support/records';
 import { serveLibraryOf } from './support/small-library';
 import { expect, test } from './support/test';
 
-test.use({ clips: true });
+test.use({ downloads: 'all' });
 
 const TODAY = '2027-01-11';
 const MIDDAY = `${TODAY}T12:00:00Z`;

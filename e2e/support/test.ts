@@ -4,9 +4,11 @@ import { BUILT } from '../../apps/server/test/server-process';
 
 export { expect };
 
+const HELD_BACK = { none: '**/media/{stills,clips}/*', stills: '**/media/clips/*', all: undefined };
+
 interface Fixtures {
-  /** Whether the clips' background download goes through. Only tests that play a workout need it. */
-  clips: boolean;
+  /** How far the background download gets. It costs more than most tests do, so each asks for what it needs. */
+  downloads: keyof typeof HELD_BACK;
   /** Opens another woman's browser. */
   newContext: () => Promise<BrowserContext>;
   watch: (context: BrowserContext) => Promise<BrowserContext>;
@@ -24,13 +26,14 @@ export const test = base.extend<Fixtures, { server: Backend }>({
     { scope: 'worker' },
   ],
   baseURL: ({ server }, provide) => provide(server.url),
-  clips: [false, { option: true }],
+  downloads: ['none', { option: true }],
 
-  watch: async ({ clips }, provide) => {
+  watch: async ({ downloads }, provide) => {
+    const heldBack = HELD_BACK[downloads];
     const uncaught: string[] = [];
     await provide(async (context) => {
       context.on('weberror', (event) => uncaught.push(event.error().stack || event.error().message));
-      if (!clips) await context.route('**/media/clips/*', () => {});
+      if (heldBack) await context.route(heldBack, () => {});
       return context;
     });
     expect(uncaught, 'uncaught errors in the page').toEqual([]);

@@ -9,7 +9,7 @@ import { ServicesContext, type Services } from '@/services/services';
 import { openRecordStore } from '@/store/record-store';
 import { RecordStoreContext } from '@/store/use-records';
 import { localPlanGenerator } from '../../dev/stand-ins/plan-generator';
-import { memoryStorage } from '../../test/data-services';
+import { memoryStorage } from '../../test/memory-storage';
 import { askPlanner } from './ask-planner';
 import { useGeneration } from './use-generation';
 import { usePlanKeeper } from './use-plan-keeper';

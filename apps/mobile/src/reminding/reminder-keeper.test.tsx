@@ -7,7 +7,7 @@ import { deviceNotifications } from '@/adapters/notifications';
 import { ServicesContext, type Services } from '@/services/services';
 import { openRecordStore } from '@/store/record-store';
 import { RecordStoreContext } from '@/store/use-records';
-import { memoryStorage } from '../../test/data-services';
+import { memoryStorage } from '../../test/memory-storage';
 import { phone, resetPhone } from '../../test/phone-notifications';
 import { clearReminders } from './reconcile';
 import { ReminderKeeper } from './reminder-keeper';

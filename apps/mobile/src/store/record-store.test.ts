@@ -5,7 +5,7 @@ import { aLog, aProfile, sketchedPlan } from '@coach/core/test/records';
 import fc from 'fast-check';
 import backupV1 from '../../../../packages/core/test/fixtures/backup-v1.json';
 import storeV1 from '../../../../packages/core/test/fixtures/store-v1.json';
-import { memoryStorage } from '../../test/data-services';
+import { memoryStorage } from '../../test/memory-storage';
 import { openRecordStore } from './record-store';
 
 const [monday, tuesday, wednesday] = [
