@@ -3,11 +3,14 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform } from 'react-native';
 
+/** In a browser LegendList would pass this on to the DOM, which has no such attribute. */
+const KEYBOARD = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' } as const });
+
 /** A long list, which draws only the rows in view. */
 export function List<T>(props: LegendListProps<T> & { ref?: Ref<LegendListRef> }): ReactNode {
   return (
     <StillWhileHidden>
-      <LegendList {...props} />
+      <LegendList {...KEYBOARD} {...props} />
     </StillWhileHidden>
   );
 }

@@ -45,7 +45,6 @@ export function WorkoutGrid({ videos, lengthOf, header, empty, ref }: Props): Re
         estimatedItemSize={columns === 1 ? 110 : 260}
         recycleItems
         maintainVisibleContentPosition={false}
-        keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
         showsVerticalScrollIndicator={false}
         ListHeaderComponent={<View style={styles.cell}>{header}</View>}
