@@ -20,7 +20,7 @@ test.slow();
 
 /** Passes her room's socket through the test, which can then read and lose messages by their type. */
 async function tapWire(page: Page) {
-  const wire = { sent: [] as string[], loses: [] as string[] };
+  const wire = { sent: [] as string[], loses: [] as string[], lost: [] as string[] };
   await page.routeWebSocket(/\/rooms\//, (phone) => {
     const room = phone.connectToServer();
     const typeOf = (text) => JSON.parse(text).type;
@@ -29,7 +29,8 @@ async function tapWire(page: Page) {
       if (!wire.loses.includes(typeOf(text))) room.send(text);
     });
     room.onMessage((text) => {
-      if (!wire.loses.includes(typeOf(text))) phone.send(text);
+      if (wire.loses.includes(typeOf(text))) wire.lost.push(typeOf(text));
+      else phone.send(text);
     });
   });
   return wire;
@@ -54,6 +55,10 @@ test('a session outlives lost messages, a dead connection and reloads', async ({
     await guest.getByRole('button', { name: /Tap to count/ }).click();
     await expect(guest.getByText('Connection lost')).toBeVisible();
     expect(wire.sent.filter((type) => type === 'rep').length).toBeLessThanOrEqual(4);
+  });
+
+  await test.step('a new socket that never brings its snapshot is given up too', async () => {
+    await expect.poll(() => wire.lost).toContain('state');
     wire.loses = [];
     await expect(host.getByRole('group', { name: 'Guest: 1' })).toBeVisible();
   });

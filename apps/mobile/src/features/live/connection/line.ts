@@ -19,6 +19,8 @@ interface Options<Message> {
   admit: () => Promise<(listener: Listener<Message>) => Connection>;
   pingMs: number;
   onMessage: (message: Message) => void;
+  /** Until it holds, the socket counts as silent however much it says. */
+  isReady?: () => boolean;
   /** `failures` counts the attempts since she last heard anything. */
   onDrop: (failures: number) => void;
   onEnd: (reason: FinalClose) => void;
@@ -35,7 +37,14 @@ export interface Line {
 }
 
 /** A socket that stays open: it notices silence, which a dead socket never reports, and reconnects. */
-export function openLine<Message>({ admit, pingMs, onMessage, onDrop, onEnd }: Options<Message>): Line {
+export function openLine<Message>({
+  admit,
+  pingMs,
+  onMessage,
+  isReady,
+  onDrop,
+  onEnd,
+}: Options<Message>): Line {
   let connection: Connection | undefined;
   let silence: ReturnType<typeof setTimeout> | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -44,9 +53,10 @@ export function openLine<Message>({ admit, pingMs, onMessage, onDrop, onEnd }: O
 
   const listener: Listener<Message> = {
     onMessage(message) {
+      onMessage(message);
+      if (isReady?.() === false) return;
       failures = 0;
       stopWaiting();
-      onMessage(message);
     },
     onClose: drop,
   };

@@ -49,6 +49,7 @@ export class RoomClient {
       },
       pingMs: LIVE_TIMING.pingMs,
       onMessage: (message) => this.receive(message),
+      isReady: () => this.isOpen(),
       onDrop: (failures) =>
         this.state.setState(({ link }) => ({
           link: link === 'lost' || failures > SEND_RETRIES ? 'lost' : 'connecting',
