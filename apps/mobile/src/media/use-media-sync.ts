@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { onReturn } from '@/services/on-return';
 import { useServices, type Services } from '@/services/services';
 import { downloadStore } from './downloads';
 import { openMedia, stopSync, syncAfresh, syncMedia } from './sync';
@@ -12,19 +12,18 @@ function keepInSync(services: Services): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const sync = (): void => void syncMedia(services);
 
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && sync());
-  const stopWatchingNetwork = services.connectivity.subscribe(() => services.connectivity.isOnline() && sync());
+  const stopWatchingReturns = onReturn(services.connectivity, sync);
   const stopWatchingDownloads = downloadStore.subscribe(({ retries, failures }, before) => {
     if (retries > before.retries) void syncAfresh(services);
     if (failures === before.failures) return;
     clearTimeout(timer);
-    if (failures > 0) timer = setTimeout(sync, Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), SLOWEST_RETRY_MS));
+    if (failures > 0)
+      timer = setTimeout(sync, Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), SLOWEST_RETRY_MS));
   });
   sync();
 
   return () => {
-    foreground.remove();
-    stopWatchingNetwork();
+    stopWatchingReturns();
     stopWatchingDownloads();
     clearTimeout(timer);
     void stopSync();

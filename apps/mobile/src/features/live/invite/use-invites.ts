@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { useAccount } from '@/account/use-account';
 import { useServices } from '@/services/services';
 import { openLine } from '../connection/line';
-import { onReturn } from '../connection/on-return';
+import { onReturn } from '@/services/on-return';
 
 /** The invites that are open to her, for as long as she is signed in and the app is open. */
 export function useInvites(): { invites: Invite[]; decline: (invite: Invite) => void } {

@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import type { Connectivity } from '@/services/connectivity';
+import type { Connectivity } from './connectivity';
 
 /** Calls back when the app comes to the front or the network comes back, until the returned function is called. */
 export function onReturn(connectivity: Connectivity, callback: () => void): () => void {
