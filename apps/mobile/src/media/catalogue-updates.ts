@@ -21,8 +21,13 @@ export async function openCachedCatalogue({ mediaFiles }: MediaServices): Promis
 }
 
 /** Rejects on a bad reply before anything is replaced. */
-export async function updateCatalogue({ mediaServer, mediaFiles }: MediaServices, stop: AbortSignal): Promise<void> {
-  const reply = await withDeadline(DEADLINE_MS, stop, (signal) => mediaServer.fetchCatalogue(catalogueStore.getState().etag, signal));
+export async function updateCatalogue(
+  { mediaServer, mediaFiles }: MediaServices,
+  stop: AbortSignal,
+): Promise<void> {
+  const reply = await withDeadline(DEADLINE_MS, stop, (signal) =>
+    mediaServer.fetchCatalogue(catalogueStore.getState().etag, signal),
+  );
   if (!reply) {
     if (catalogueStore.getState().newer) catalogueStore.setState({ origin: 'updated' });
     return;

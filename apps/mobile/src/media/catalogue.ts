@@ -13,7 +13,11 @@ interface CatalogueState {
   etag: string | null;
 }
 
-export const catalogueStore = createStore<CatalogueState>(() => ({ newer: null, origin: 'bundled', etag: null }));
+export const catalogueStore = createStore<CatalogueState>(() => ({
+  newer: null,
+  origin: 'bundled',
+  etag: null,
+}));
 
 let bundled: Catalogue | undefined;
 

@@ -8,7 +8,8 @@ import { useCatalogue } from './catalogue';
 
 export type DownloadProblem = 'network' | 'storage';
 
-export const problemOf = (error: unknown): DownloadProblem => (error instanceof StorageFullError ? 'storage' : 'network');
+export const problemOf = (error: unknown): DownloadProblem =>
+  error instanceof StorageFullError ? 'storage' : 'network';
 
 interface DownloadState {
   /** The paths of the files on the device. */
@@ -20,15 +21,23 @@ interface DownloadState {
   retries: number;
 }
 
-export const downloadStore = createStore<DownloadState>(() => ({ held: new Set(), problem: null, failures: 0, retries: 0 }));
+export const downloadStore = createStore<DownloadState>(() => ({
+  held: new Set(),
+  problem: null,
+  failures: 0,
+  retries: 0,
+}));
 
 export function noteHeld(paths: string[]): void {
-  if (paths.length > 0) downloadStore.setState(({ held }) => ({ held: new Set([...held, ...paths]), problem: null }));
+  if (paths.length > 0)
+    downloadStore.setState(({ held }) => ({ held: new Set([...held, ...paths]), problem: null }));
 }
 
 export async function removeFiles({ mediaFiles }: MediaServices, paths: string[]): Promise<void> {
   if (paths.length === 0) return;
-  downloadStore.setState(({ held }) => ({ held: new Set([...held].filter((path) => !paths.includes(path))) }));
+  downloadStore.setState(({ held }) => ({
+    held: new Set([...held].filter((path) => !paths.includes(path))),
+  }));
   await mediaFiles.remove(paths);
 }
 

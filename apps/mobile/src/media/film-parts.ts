@@ -23,7 +23,10 @@ export async function fetchFilm(
 
   // With the size in their names, parts of a film that its editor has since replaced are not mixed in.
   const { fileSize } = await fetchRange(0, 1);
-  const parts = Array.from({ length: Math.ceil(fileSize / PART_BYTES) }, (_, i) => `${path}.${fileSize}.${i}`);
+  const parts = Array.from(
+    { length: Math.ceil(fileSize / PART_BYTES) },
+    (_, i) => `${path}.${fileSize}.${i}`,
+  );
 
   for (const [i, part] of parts.entries()) {
     onProgress(i / parts.length);

@@ -61,7 +61,13 @@ export function VideoStill({ video, swaps = [], ...framing }: Framing & Cover): 
   if (!isWorkout(video)) return <Picture path={thumbnailOf(video).path} {...framing} fit="cover" />;
   const cover = moveById.get(video.coverMoveId ?? '');
   const move = swaps.find((swap) => swap.from === cover)?.to ?? cover;
-  return move && <MoveStill move={move} fit={LOW_POSITIONS.includes(move.position) ? 'cover' : 'contain'} {...framing} />;
+  return (
+    move && (
+      <MoveStill move={move} fit={LOW_POSITIONS.includes(move.position) ? 'cover' : 'contain'} {...framing} />
+    )
+  );
 }
 
-const styles = StyleSheet.create({ awaited: { alignItems: 'center', justifyContent: 'center', opacity: 0.45 } });
+const styles = StyleSheet.create({
+  awaited: { alignItems: 'center', justifyContent: 'center', opacity: 0.45 },
+});

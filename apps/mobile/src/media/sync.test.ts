@@ -24,7 +24,11 @@ const services = mediaServices(SERVER);
 const bundled = bundledCatalogue();
 const [move] = bundled.moves;
 const script = [{ part: 'main', style: 'steady', steps: [[move.id, 60]] }];
-const served = { ...bundled, moves: bundled.moves.slice(0, 6), videos: [{ ...bundled.videos[0], title: 'Served', script }] };
+const served = {
+  ...bundled,
+  moves: bundled.moves.slice(0, 6),
+  videos: [{ ...bundled.videos[0], title: 'Served', script }],
+};
 const everyPath = downloadOrder(served).map(({ path }) => path);
 
 const fromStore = (path: string) => new Uint8Array(readFileSync(join(__dirname, '../../../../media', path)));
@@ -37,7 +41,12 @@ const requested = () => media.mock.calls.map(([path]) => path);
 function serveCatalogue(body: string, etag: string) {
   global.fetch = jest.fn((_, { headers }) => {
     const status = headers['If-None-Match'] === etag ? 304 : 200;
-    return Promise.resolve({ status, ok: status === 200, text: async () => body, headers: new Map([['ETag', etag]]) });
+    return Promise.resolve({
+      status,
+      ok: status === 200,
+      text: async () => body,
+      headers: new Map([['ETag', etag]]),
+    });
   });
 }
 
@@ -149,7 +158,11 @@ describe('the download', () => {
     serveCatalogue(JSON.stringify(smaller), '"2"');
     await syncMedia(services);
     await relaunch();
-    expect(held()).toEqual(downloadOrder(smaller).map(({ path }) => path).sort());
+    expect(held()).toEqual(
+      downloadOrder(smaller)
+        .map(({ path }) => path)
+        .sort(),
+    );
   });
 
   it('fetches again what has been damaged on the device', async () => {
@@ -163,7 +176,10 @@ describe('the download', () => {
 
   it('does not take a web page for a thumbnail', async () => {
     media.mockReturnValue(SIGN_IN_PAGE);
-    const download = services.mediaFiles.download(thumbnailOf(served.videos[0]), new AbortController().signal);
+    const download = services.mediaFiles.download(
+      thumbnailOf(served.videos[0]),
+      new AbortController().signal,
+    );
     await expect(download).rejects.toThrow(BadDownloadError);
   });
 });
@@ -209,7 +225,10 @@ describe('the stitched file', () => {
   beforeEach(() => syncMedia(services));
 
   it('is written whole under a new name each time, and goes when it is released', async () => {
-    const [first, second] = [await services.mediaFiles.stitch(timeline), await services.mediaFiles.stitch(timeline)];
+    const [first, second] = [
+      await services.mediaFiles.stitch(timeline),
+      await services.mediaFiles.stitch(timeline),
+    ];
     first.release();
 
     const expected = Buffer.concat(await stitchParts(timeline, (path) => Promise.resolve(fromStore(path))));

@@ -3,7 +3,15 @@ import { BadDownloadError, type MediaServices } from '@/services/media';
 import { getCatalogue, getCatalogueOrigin } from './catalogue';
 import { CACHE_PATH, openCachedCatalogue, updateCatalogue } from './catalogue-updates';
 import { withDeadline } from './deadline';
-import { downloadStore, noteHeld, orderOf, problemOf, removeFiles, retryDownloads, type DownloadProblem } from './downloads';
+import {
+  downloadStore,
+  noteHeld,
+  orderOf,
+  problemOf,
+  removeFiles,
+  retryDownloads,
+  type DownloadProblem,
+} from './downloads';
 import { partsOf } from './film-parts';
 
 const BATCH_DEADLINE_MS = 120_000;
@@ -15,12 +23,17 @@ const knownFiles = (): Download[] => [...orderOf(getCatalogue()), ...films()];
 
 /** Reads what the device holds. Whatever cannot be read counts as not there, and is fetched again. */
 export async function openMedia(services: MediaServices): Promise<void> {
-  const listFiles = async (): Promise<void> => downloadStore.setState({ held: new Set(await services.mediaFiles.open()) });
+  const listFiles = async (): Promise<void> =>
+    downloadStore.setState({ held: new Set(await services.mediaFiles.open()) });
   await Promise.allSettled([openCachedCatalogue(services), listFiles()]);
 }
 
 /** Returns the errors of the files that did not arrive. */
-async function downloadBatch(files: Download[], { mediaFiles, mediaServer }: MediaServices, signal: AbortSignal): Promise<unknown[]> {
+async function downloadBatch(
+  files: Download[],
+  { mediaFiles, mediaServer }: MediaServices,
+  signal: AbortSignal,
+): Promise<unknown[]> {
   const results = await Promise.allSettled(
     files.map((file) => mediaFiles.download({ ...file, url: mediaServer.resolve(file.url) }, signal)),
   );
@@ -32,7 +45,9 @@ async function downloadMissing(services: MediaServices, stop: AbortSignal): Prom
   const missing = orderOf(getCatalogue()).filter((file) => !isHeld(file));
   for (const batch of inBatches(missing)) {
     if (stop.aborted) break;
-    const errors = await withDeadline(BATCH_DEADLINE_MS, stop, (signal) => downloadBatch(batch, services, signal));
+    const errors = await withDeadline(BATCH_DEADLINE_MS, stop, (signal) =>
+      downloadBatch(batch, services, signal),
+    );
     // One bad file must not hold up those behind it.
     const obstacle = errors.find((error) => !(error instanceof BadDownloadError));
     if (obstacle) return problemOf(obstacle);
@@ -45,7 +60,10 @@ async function prune(services: MediaServices): Promise<void> {
   if (getCatalogueOrigin() !== 'updated') return;
   const filmParts = films().flatMap((film) => partsOf(film.path));
   const current = new Set([CACHE_PATH, ...filmParts, ...knownFiles().map((file) => file.path)]);
-  await removeFiles(services, [...downloadStore.getState().held].filter((path) => !current.has(path)));
+  await removeFiles(
+    services,
+    [...downloadStore.getState().held].filter((path) => !current.has(path)),
+  );
 }
 
 async function attempt(services: MediaServices, stop: AbortSignal): Promise<void> {

@@ -44,7 +44,10 @@ async function readEdition(mediaDir: string): Promise<Edition | { problems: stri
 }
 
 /** Looks at the files whenever it is asked, which also works on shared volumes that send no change events. */
-export async function openCatalogueStore(mediaDir: string, log: Pick<FastifyBaseLogger, 'info' | 'error'>): Promise<CatalogueStore> {
+export async function openCatalogueStore(
+  mediaDir: string,
+  log: Pick<FastifyBaseLogger, 'info' | 'error'>,
+): Promise<CatalogueStore> {
   let edition: Edition | undefined;
   let upToDate = false;
   let lastSeen = { sources: '', listing: '' };

@@ -20,7 +20,8 @@ beforeEach(async () => {
 test('the catalogue is compressed, and sent again only once it has changed', async () => {
   const { headers } = await fetch(`${url}/v1/catalogue`, { headers: { 'accept-encoding': 'gzip' } });
   expect(headers.get('content-encoding')).toBe('gzip');
-  const askAgain = () => call(url, 'GET /v1/catalogue', { headers: { 'if-none-match': `${headers.get('etag')}` } });
+  const askAgain = () =>
+    call(url, 'GET /v1/catalogue', { headers: { 'if-none-match': `${headers.get('etag')}` } });
   expect(await askAgain()).toEqual({ status: 304 });
   await save(FILM, DUSK);
   expect(await askAgain()).toMatchObject({ status: 200, body: { videos: [FILM, DUSK] } });
@@ -59,7 +60,9 @@ test('a mistake found at the start is logged once, and mending it needs no resta
   const store = await openCatalogueStore(media.dir, log);
   await expect(store.current()).rejects.toThrow('The catalogue is unavailable');
   expect(log.error).toHaveBeenCalledExactlyOnceWith(
-    { problems: ['Record 1 ("sunrise-flow"), level: "expert" is not one of beginner, intermediate, advanced'] },
+    {
+      problems: ['Record 1 ("sunrise-flow"), level: "expert" is not one of beginner, intermediate, advanced'],
+    },
     expect.any(String),
   );
   await save(FILM);
