@@ -12,6 +12,8 @@ export const BUDGETS = {
   sendsByAddress: { limit: 5, periodMs: 30 * MINUTE_MS },
   sendsByClient: { limit: 200, periodMs: HOUR_MS },
   wrongCodesByAddress: { limit: 20, periodMs: DAY_MS },
+  /** One client's part of the address's budget, so that it cannot lock her out for the day. */
+  wrongCodesByShare: { limit: 8, periodMs: DAY_MS },
   wrongCodesByClient: { limit: 300, periodMs: HOUR_MS },
   wrongInvitesByAccount: { limit: 10, periodMs: 15 * MINUTE_MS },
   wrongInvitesByClient: { limit: 200, periodMs: 15 * MINUTE_MS },

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { SIGN_IN_CODE } from '@coach/core/account/sign-in';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import { dateAt, MINUTE_MS } from '../clock';
 import { signInCodes } from '../db/schema';
 import { ApiError } from '../errors';
@@ -9,6 +9,9 @@ import { refund, spend } from './budgets';
 import { keyedHash } from './keyed-hash';
 
 const { digits, minutes, tries } = SIGN_IN_CODE;
+
+const isFor = ({ config }: Parts, email: string): SQL =>
+  eq(signInCodes.emailHash, keyedHash(config, 'email', email));
 
 /** Never looks at the accounts, so neither its answer nor its time tells whether she has one. */
 export async function sendCode(parts: Parts, email: string, client: string): Promise<void> {
@@ -36,25 +39,44 @@ export async function sendCode(parts: Parts, email: string, client: string): Pro
   }
 }
 
-/** Uses the code up, or throws. */
-export async function redeemCode(parts: Parts, email: string, code: string, client: string): Promise<void> {
-  const { db, clock, config } = parts;
-  const isHers = eq(signInCodes.emailHash, keyedHash(config, 'email', email));
+/** A share outlives the hour for which we may keep a client, so it names only one of 64 groups of clients. */
+function shareOf({ config }: Parts, email: string, client: string): string {
+  return `${email} ${keyedHash(config, 'group', client).charAt(0)}`;
+}
 
-  await spend(parts, 'wrongCodesByClient', client);
-  const tried = await db.tables
+/** Throws unless the address has a code that may be tried once more. */
+async function takeTry(parts: Parts, email: string): Promise<void> {
+  const hasTries = and(lt(signInCodes.tries, tries), gt(signInCodes.expiresAt, dateAt(parts.clock)));
+  const tried = await parts.db.tables
     .update(signInCodes)
     .set({ tries: sql`${signInCodes.tries} + 1` })
-    .where(and(isHers, lt(signInCodes.tries, tries), gt(signInCodes.expiresAt, dateAt(clock))));
+    .where(and(isFor(parts, email), hasTries));
   if (tried.rowCount === 0) throw new ApiError('wrong_code');
-
   await spend(parts, 'wrongCodesByAddress', email);
+}
+
+/** Uses the code up, or throws. */
+export async function redeemCode(parts: Parts, email: string, code: string, client: string): Promise<void> {
+  const { db, config } = parts;
+  const share = shareOf(parts, email, client);
+
+  await spend(parts, 'wrongCodesByClient', client);
+  // Before the try, so that a client with no share left cannot wear her code out either.
+  await spend(parts, 'wrongCodesByShare', share);
+  try {
+    await takeTry(parts, email);
+  } catch (error) {
+    await refund(parts, 'wrongCodesByShare', share);
+    throw error;
+  }
+
   // Keyed hashes are compared, so the time that this takes says nothing about the code.
   const redeemed = await db.tables
     .delete(signInCodes)
-    .where(and(isHers, eq(signInCodes.codeHash, keyedHash(config, 'code', email, code))));
+    .where(and(isFor(parts, email), eq(signInCodes.codeHash, keyedHash(config, 'code', email, code))));
   if (redeemed.rowCount === 0) throw new ApiError('wrong_code');
 
   await refund(parts, 'wrongCodesByAddress', email);
+  await refund(parts, 'wrongCodesByShare', share);
   await refund(parts, 'wrongCodesByClient', client);
 }

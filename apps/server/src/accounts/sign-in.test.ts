@@ -118,13 +118,31 @@ describe('budgets', () => {
     expect(await askForCode(email)).toEqual({ status: 204 });
   });
 
-  test('wrong guesses add up across new codes', async () => {
+  test('wrong guesses add up across new codes and clients', async () => {
     for (let sent = 0; sent < 4; sent++) {
       const code = await mailedCode(email);
-      await times(5, () => verify(email, another(code)));
+      await times(5, () => verify(email, another(code), `198.51.100.${sent}`));
     }
     expect((await verify(email, await mailedCode(email))).status).toBe(429);
     clock.advance(DAY_MS);
+    expect((await verify(email, await mailedCode(email))).status).toBe(200);
+  });
+
+  test("one stranger's guesses use up neither her day nor her next code", async () => {
+    const guess = (code: string) => verify(email, another(code), '198.51.100.7');
+    for (let sent = 0; sent < 4; sent++) {
+      const code = await mailedCode(email);
+      await times(5, () => guess(code));
+    }
+    const code = await mailedCode(email);
+    for (const { status } of await times(5, () => guess(code))) expect(status).toBe(429);
+    expect((await verify(email, code)).status).toBe(200);
+  });
+
+  test('tries of an expired code do not count against her', async () => {
+    const code = await mailedCode(email);
+    clock.advance(10 * MINUTE_MS);
+    for (let tried = 0; tried < BUDGETS.wrongCodesByShare.limit; tried++) await verify(email, code);
     expect((await verify(email, await mailedCode(email))).status).toBe(200);
   });
 
@@ -174,7 +192,7 @@ test('expired rows are purged, and no others', async () => {
   await purgeExpired(server);
   expect(await database.query('table sign_in_codes')).toEqual([]);
   expect(await database.query('table tokens')).toHaveLength(1);
-  expect(await database.query('table budgets')).toHaveLength(4);
+  expect(await database.query('table budgets')).toHaveLength(5);
   expect(await isSignedIn(token)).toBe(true);
 });
 
