@@ -41,7 +41,7 @@ function inPayloads(events: string[]): string[][] {
   return payloads;
 }
 
-export function openBus(db: Database, listener: Listener, log: FastifyBaseLogger): Bus {
+export function openBus(db: Database, listener: Listener, log: Pick<FastifyBaseLogger, 'warn'>): Bus {
   const ownEnvelope = `{"process":"${randomUUID()}"`;
   const closed = new AbortController();
   const queue: string[] = [];
@@ -103,7 +103,10 @@ export function openBus(db: Database, listener: Listener, log: FastifyBaseLogger
   return {
     publish(event) {
       if (!connected || queue.length >= MOST_QUEUED) return;
-      queue.push(JSON.stringify(event));
+      const text = JSON.stringify(event);
+      // It would fail its whole batch. Only a change to hundreds of rows is so long, and the next review finds that.
+      if (Buffer.byteLength(text) > PAYLOAD_BYTES) return;
+      queue.push(text);
       void send();
     },
     async close() {
