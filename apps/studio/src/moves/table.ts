@@ -19,29 +19,42 @@ const EXCLUSION_COLUMNS: Record<Limit, string> = {
 
 type Row = Record<string, string | undefined>;
 
-const listIn = (cell = ''): string[] => cell.split(';').filter((item) => item !== '' && item !== 'none');
+const listIn = (cell: string): string[] => cell.split(';').filter((item) => item !== '' && item !== 'none');
 
 function factsOf(row: Row): MoveFacts {
+  function refuse(reason: string): never {
+    throw new Error(`moves.csv, move "${row.id ?? ''}":\n${reason}`);
+  }
+  const cell = (column: string): string => row[column] ?? refuse(`${column} is missing`);
+  // Reading anything else as 0 would give the move to a woman who should avoid it.
+  const flag = (column: string): boolean =>
+    /^[01]$/.test(cell(column))
+      ? cell(column) === '1'
+      : refuse(`${column} is "${cell(column)}": write 0 or 1`);
+
   const facts = moveFactsSchema.safeParse({
     ...row,
-    equipment: listIn(row.equipment),
-    roles: listIn(row.roles),
-    balance: row.balance === '1',
-    excludedBy: LIMITS.filter((limit) => row[EXCLUSION_COLUMNS[limit]] === '1'),
-    ...(row.rep_sec ? { repSec: Number(row.rep_sec) } : {}),
-    ...(row.easier_id ? { easierId: row.easier_id } : {}),
+    equipment: listIn(cell('equipment')),
+    roles: listIn(cell('roles')),
+    balance: flag('balance'),
+    excludedBy: LIMITS.filter((limit) => flag(EXCLUSION_COLUMNS[limit])),
+    ...(cell('rep_sec') ? { repSec: Number(row.rep_sec) } : {}),
+    ...(cell('easier_id') ? { easierId: row.easier_id } : {}),
   });
-  if (!facts.success) throw new Error(`moves.csv, move "${row.id ?? ''}":\n${z.prettifyError(facts.error)}`);
-  return facts.data;
+  return facts.data ?? refuse(z.prettifyError(facts.error));
+}
+
+export function parseMoveTable(text: string): MoveFacts[] {
+  const { data: rows } = Papa.parse<Row>(text, {
+    header: true,
+    skipEmptyLines: 'greedy',
+    transformHeader: (name) => name.trim().toLowerCase(),
+    transform: (cell) => cell.trim(),
+  });
+  // A render deletes the clips of every move that the table lacks.
+  if (rows.length === 0) throw new Error('moves.csv has no moves.');
+  return rows.map(factsOf);
 }
 
 /** The facts of every move, in the order of `moves.csv`. */
-export function readMoveTable(): MoveFacts[] {
-  const text = readFileSync(TABLE_FILE, 'utf8');
-  const table = Papa.parse<Row>(text, {
-    header: true,
-    skipEmptyLines: 'greedy',
-    transform: (cell) => cell.trim(),
-  });
-  return table.data.map(factsOf);
-}
+export const readMoveTable = (): MoveFacts[] => parseMoveTable(readFileSync(TABLE_FILE, 'utf8'));
