@@ -1,9 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { renderMoves } from '../clips/render-moves';
-import { mediaDirOf } from '../films/media-folder';
 import { selectIds } from '../moves/load';
-import { wholeNumber } from './options';
+import { mediaDirOf, wholeNumber } from './options';
 
 export async function run(args: string[]): Promise<void> {
   const { values, positionals } = parseArgs({

@@ -3,9 +3,9 @@ import { parseArgs } from 'node:util';
 import { tidyRecord } from '@coach/core/catalogue-file/tidy';
 import { placeOf } from '@coach/core/catalogue-file/json';
 import { videoSchema, type Video } from '@coach/core/catalogue/video';
-import { catalogueFileIn, mediaDirOf } from '../films/media-folder';
+import { catalogueFileIn, readRecords, writeRecords } from '../catalogue-file';
+import { mediaDirOf } from '../cli/options';
 import { readMoveTable } from '../moves/table';
-import { readRecords, writeRecords } from './catalogue-file';
 import { compose } from './compose';
 import { ORDERS } from './orders';
 

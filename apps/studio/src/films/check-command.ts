@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { isWorkout } from '@coach/core/catalogue/video';
-import { checkedVideos, mediaDirOf } from './media-folder';
+import { checkedVideos } from '../catalogue-file';
+import { mediaDirOf } from '../cli/options';
 
 /** Shows each filmed video as the server understands it, or names every mistake. */
 export function run(args: string[]): void {

@@ -5,10 +5,9 @@ import { join } from 'node:path';
 import { MEDIA_DIR } from '@coach/core/test/media';
 import { BufferSource, Input, MP4 } from 'mediabunny';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
-import { readRecords } from '../compose/catalogue-file';
+import { catalogueFileIn, checkedVideos, readRecords } from '../catalogue-file';
 import { run as checkCatalogue } from './check-command';
 import { run } from './command';
-import { catalogueFileIn, checkedVideos } from './media-folder';
 
 const scratch = mkdtempSync(join(tmpdir(), 'coach-films-'));
 afterAll(() => rmSync(scratch, { recursive: true }));

@@ -5,10 +5,9 @@ import { tmpdir } from 'node:os';
 import { extname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { Video } from '@coach/core/catalogue/video';
+import { catalogueFileIn, checkedVideos, readRecords, writeRecords } from '../catalogue-file';
 import { wholeNumber } from '../cli/options';
-import { readRecords, writeRecords } from '../compose/catalogue-file';
 import { probe, takeThumbnail, transcode } from './ffmpeg';
-import { catalogueFileIn, checkedVideos } from './media-folder';
 import { readOptions, USAGE } from './options';
 
 /** Lets her fields be checked before the minutes that converting takes. */

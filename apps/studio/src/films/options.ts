@@ -3,7 +3,7 @@ import { CATEGORIES, LEVELS } from '@coach/core/catalogue/terms';
 import { plainWords } from '@coach/core/catalogue/words';
 import { LIMITS } from '@coach/core/profile/fit';
 import { hashText } from '@coach/core/random';
-import { mediaDirOf, typedPath } from './media-folder';
+import { mediaDirOf, typedPath } from '../cli/options';
 
 export const USAGE = `npm run studio -- add-film <file> --title "Sunrise Flow" --category yoga --level beginner
   --category     ${CATEGORIES.join(', ')}
