@@ -3,7 +3,8 @@ import { sumOf } from '@coach/core/numbers';
 import type { Block } from '@coach/core/workout/blocks';
 import { perSide, withBothSides } from '@coach/core/workout/sides';
 import { lengthOf } from '@coach/core/workout/slots';
-import { HOLD_SEC, isStillness } from '@coach/core/workout/thresholds';
+import { coolDownSec, HOLD_SEC, isStillness } from '@coach/core/workout/thresholds';
+import type { Brief } from '../recipe';
 
 /** Times are whole multiples of this, as a teacher would call them. */
 export const BEAT_SEC = 5;
@@ -16,6 +17,12 @@ const STRONG_POSES: Pattern[] = ['standing_pose', 'balance', 'backbend', 'core',
 export const depthOf = (move: MoveFacts): number => POSITIONS.indexOf(move.position);
 
 export const inBeats = (sec: number): number => BEAT_SEC * Math.round(sec / BEAT_SEC);
+
+export const secUntilCoolDown = (before: Block[], { durationSec }: Brief): number =>
+  durationSec - coolDownSec(durationSec) - lengthOf(before);
+
+/** Going round twice takes fewer moves, which helps a draft to differ from the others. */
+export const roundsFor = ({ random, strain }: Brief): number => (random() < 4 * strain ? 2 : 1);
 
 interface Flow extends Pick<Block, 'part' | 'phase'> {
   /** The candidates, best first. As many are taken as the time needs. */

@@ -4,13 +4,12 @@ import { clamp, sumOf } from '@coach/core/numbers';
 import type { Block } from '@coach/core/workout/blocks';
 import { FLOOR_CHANGE_SEC, isOnFloor } from '@coach/core/workout/posture';
 import { withBothSides } from '@coach/core/workout/sides';
-import { lengthOf } from '@coach/core/workout/slots';
-import { coolDownSec, STRETCH_OPENING_SEC } from '@coach/core/workout/thresholds';
+import { STRETCH_OPENING_SEC } from '@coach/core/workout/thresholds';
 import type { Brief, Draft } from '../recipe';
 import { easySteps } from './bookends';
 import { movesFor, named, type MoveTest } from './choose';
 import { withFinalRest } from './final-rest';
-import { depthOf, inBeats, withFlow } from './flow';
+import { depthOf, inBeats, roundsFor, secUntilCoolDown, withFlow } from './flow';
 
 const HOLDS: Record<Level, number> = { beginner: 30, intermediate: 35, advanced: 45 };
 const CLOSING_BREATH_SEC = 25;
@@ -35,7 +34,7 @@ function withStretches(before: Block[], brief: Brief, moves: MoveFacts[], sec: n
     moves,
     sec,
     sideSec: HOLDS[brief.level] + (brief.durationSec < 25 * 60 ? 0 : 10),
-    rounds: brief.random() < 4 * brief.strain ? 2 : 1,
+    rounds: roundsFor(brief),
     rankOf: (move) => 2 * depthOf(move) + Number(move.mode === 'hold'),
   });
 }
@@ -51,13 +50,13 @@ export function stretching({ stretches, floorShare }: Stretching): Draft {
     const moves = movesFor(brief, 'main', stretches);
     const floor = moves.filter(isOnFloor);
     const upright = moves.filter((move) => !isOnFloor(move));
-    const leftSec = (): number => brief.durationSec - coolDownSec(brief.durationSec) - lengthOf(blocks);
+    const mainSec = secUntilCoolDown(blocks, brief);
     const floorSec = Math.min(
-      inBeats(floorShare * leftSec()),
+      inBeats(floorShare * mainSec),
       2 * sumOf(floor, (move) => withBothSides(move, 50)),
     );
-    blocks = withStretches(blocks, brief, upright, leftSec() - floorSec);
-    blocks = withStretches(blocks, brief, floor, leftSec());
+    blocks = withStretches(blocks, brief, upright, mainSec - floorSec);
+    blocks = withStretches(blocks, brief, floor, secUntilCoolDown(blocks, brief));
     return withFinalRest(blocks, brief, CLOSING_BREATH_SEC);
   };
 }

@@ -2,14 +2,13 @@ import type { MoveFacts, Pattern } from '@coach/core/catalogue/move';
 import { isDemanding, levelRank } from '@coach/core/catalogue/terms';
 import { clamp, sumOf } from '@coach/core/numbers';
 import type { Block } from '@coach/core/workout/blocks';
-import { isOnFloor, postureOf } from '@coach/core/workout/posture';
+import { FLOOR_CHANGE_SEC, isOnFloor, postureOf } from '@coach/core/workout/posture';
 import { withBothSides } from '@coach/core/workout/sides';
-import { lengthOf } from '@coach/core/workout/slots';
-import { coolDownSec, FINAL_REST_SEC } from '@coach/core/workout/thresholds';
+import { FINAL_REST_SEC } from '@coach/core/workout/thresholds';
 import type { Brief, Draft } from '../recipe';
 import { movesFor, named, type MoveTest } from './choose';
 import { withFinalRest } from './final-rest';
-import { depthOf, inBeats, withFlow } from './flow';
+import { depthOf, inBeats, roundsFor, secUntilCoolDown, withFlow } from './flow';
 
 const SEQUENCE_SEC = 330;
 const MOST_BACKBENDS = 2;
@@ -92,8 +91,8 @@ function withStanding(before: Block[], brief: Brief, sec: number, sideSec: numbe
 }
 
 function withFloor(before: Block[], brief: Brief, moves: MoveFacts[], sideSec: number): Block[] {
-  const sec = brief.durationSec - coolDownSec(brief.durationSec) - lengthOf(before);
-  const rounds = brief.random() < 4 * brief.strain ? 2 : 1;
+  const sec = secUntilCoolDown(before, brief);
+  const rounds = roundsFor(brief);
   return withFlow(before, { part: 'main', phase: 'floor', moves, sec, sideSec, rounds, rankOf: floorRank });
 }
 
@@ -106,10 +105,11 @@ export function yoga({ peak, peaks = 1, standingShare, holdSec }: Yoga): Draft {
       .slice(0, peaks + Number(minutes >= 25));
     const rounds = minutes >= 40 && summit.length > 1 ? 2 : 1;
     const peakSec =
-      rounds * sumOf(summit, (move) => withBothSides(move, holdSec)) + (summit.some(isOnFloor) ? 10 : 0);
+      rounds * sumOf(summit, (move) => withBothSides(move, holdSec)) +
+      (summit.some(isOnFloor) ? FLOOR_CHANGE_SEC : 0);
 
     let blocks = opening(brief);
-    const leftSec = brief.durationSec - coolDownSec(brief.durationSec) - lengthOf(blocks) - peakSec;
+    const leftSec = secUntilCoolDown(blocks, brief) - peakSec;
     blocks = withStanding(
       blocks,
       brief,
