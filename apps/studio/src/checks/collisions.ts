@@ -1,6 +1,6 @@
 /** Her hands often rest on her, which takes a finer test than capsules can give. */
 import { body } from '../model/body';
-import { pointOn, REST, SIDES, type BoneName, type Skeleton } from '../skeleton';
+import { localTo, pointOn, REST, SIDES, type BoneName, type Skeleton } from '../skeleton';
 import { atMostMm, type Measure } from './measure';
 
 /** Solid stretches of the body: a bone, and the range of its own y axis that moves rigidly with it. */
@@ -22,11 +22,7 @@ export function collisions(skeleton: Skeleton): Measure[] {
   return SIDES.flatMap((side) =>
     PROBES.flatMap(([probe, radius]) =>
       SOLIDS.flatMap(([solid, low, high]) => {
-        const { position, rotation } = skeleton[solid];
-        const local = skeleton[`${probe}${side}`].position
-          .clone()
-          .sub(position)
-          .applyQuaternion(rotation.clone().invert());
+        const local = localTo(skeleton[solid], skeleton[`${probe}${side}`].position);
         if (local.y < low || local.y > high || Math.abs(local.x) > (solid.startsWith('thigh') ? 0.1 : 0.17))
           return [];
         return atMostMm(

@@ -1,4 +1,4 @@
-import { clamp } from '../math';
+import { clamp } from '@coach/core/numbers';
 import type { Box, Surface } from './mesher';
 import type { Look } from './outfit';
 import type { Colour } from './palette';

@@ -35,10 +35,7 @@ function reachOf(skeleton: Skeleton, side: Side, spec: Hand, root: Vector3): Rea
     return through(root, elbow, towards(spec.forearm).setLength(FOREARM).add(elbow));
   }
   if ('hold' in spec) {
-    const limb = boneOf(skeleton, side, spec.hold);
-    const palm = abovePatch(spec.hold, side, spec, PALM_DEPTH)
-      .applyQuaternion(limb.rotation)
-      .add(limb.position);
+    const palm = abovePatch(skeleton, side, spec.hold, spec, PALM_DEPTH);
     const fingers = towards(spec.fingers).projectOnPlane(towards(spec.face));
     return { root, tip: palm.sub(fingers.setLength(TO_PALM)), pole: sided(side, spec.elbow) };
   }

@@ -3,6 +3,7 @@ import type { Vector3 } from 'three';
 import { curve, rotation, vec, type Vec } from '../math';
 import {
   FOREARM,
+  pointOn,
   SHIN,
   THIGH,
   UPPER_ARM,
@@ -69,11 +70,16 @@ export function boneOf(skeleton: Skeleton, side: Side, carrier: Carrier = 'room'
   return skeleton[`${SHAPES[carrier].bone}${sideOf(carrier, side)}`];
 }
 
-/** The point this far off a patch of skin, in the limb's own axes. */
-export function abovePatch(part: LimbPart, side: Side, { along, face }: Patch, gap: number): Vector3 {
+/** The point in the room that is this far off a patch of skin. */
+export function abovePatch(
+  skeleton: Skeleton,
+  side: Side,
+  part: LimbPart,
+  { along, face }: Patch,
+  gap: number,
+): Vector3 {
   const { from, to, radius } = SHAPES[part];
+  const onAxis = vec(...from).lerp(vec(...to), along);
   const outward = sided(sideOf(part, side), face).setLength(radius(along) + gap);
-  return vec(...from)
-    .lerp(vec(...to), along)
-    .add(outward);
+  return pointOn(boneOf(skeleton, side, part), onAxis.add(outward).toArray());
 }

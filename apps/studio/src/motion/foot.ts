@@ -1,6 +1,7 @@
 /** How a foot meets the mat. */
+import { clamp } from '@coach/core/numbers';
 import type { Quaternion, Vector3 } from 'three';
-import { chain, clamp, rotated, rotation, smoothstep, vec, type Vec } from '../math';
+import { chain, rotated, rotation, smoothstep, vec, type Vec } from '../math';
 import { OFFSET } from '../skeleton';
 
 /** A foot set against the floor; the ball's y is the shoe's clearance. */

@@ -60,9 +60,8 @@ function readPlaced(hip: Vector3, side: Side, spec: PlacedFoot): Reading {
 function readReaching(skeleton: Skeleton, side: Side, spec: ReachingLeg, angles: AnkleAngles): Reading {
   const reach = { root: jointOf(skeleton, `hip${side}`), pole: sided(side, spec.knee) };
   if ('on' in spec) {
-    const bone = boneOf(skeleton, side, spec.on);
-    const tip = abovePatch(spec.on, side, spec, spec.gap ?? ANKLE_RADIUS).applyQuaternion(bone.rotation);
-    return { leg: reachingLeg({ ...reach, tip: tip.add(bone.position) }, angles) };
+    const tip = abovePatch(skeleton, side, spec.on, spec, spec.gap ?? ANKLE_RADIUS);
+    return { leg: reachingLeg({ ...reach, tip }, angles) };
   }
   const toAnkle = { ...reach, tip: sidedPlace(side, spec.ankle, ANKLE_RADIUS) };
   return { leg: spec.ankle.length === 2 ? legAtClearance(toAnkle, angles, 0) : reachingLeg(toAnkle, angles) };

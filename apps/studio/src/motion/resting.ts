@@ -1,5 +1,6 @@
 /** Finds the height, pitch and neck angle at which the parts that a pose says are resting really do. */
-import { clamp, rotated } from '../math';
+import { clamp } from '@coach/core/numbers';
+import { rotated } from '../math';
 import { heightOf } from './flesh';
 import { pitched, solveTrunk, type TrunkTarget } from './trunk';
 import type { Anchor } from './types';

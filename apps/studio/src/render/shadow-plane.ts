@@ -1,4 +1,5 @@
 /** The shadow on the floor or a wall, 0..1, on a GRID x GRID lattice reaching REACH metres from the centre. */
+import { sumOf } from '@coach/core/numbers';
 import { Matrix4, type Vector3 } from 'three';
 import { length, rotated, rotation, smoothstep, vec } from '../math';
 import type { PosedMesh } from '../model/mesh';
@@ -78,10 +79,7 @@ export class ShadowPlane {
   }
 
   private lampShadow(lamps: Lamp[]): Float32Array {
-    const total = lamps.reduce(
-      (sum, lamp) => sum + lamp.colour[1] * Math.max(0, lamp.direction.dot(this.normal)),
-      0,
-    );
+    const total = sumOf(lamps, (lamp) => lamp.colour[1] * Math.max(0, lamp.direction.dot(this.normal)));
     const light = lampLight(lamps, this.blockCentres, this.blockNormals);
     const shadow = new Float32Array(GRID * GRID);
     BLOCKS.forEach(({ corner, fade }, n) => {

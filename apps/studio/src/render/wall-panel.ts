@@ -4,8 +4,8 @@ import { vec } from '../math';
 import type { WallPlace } from '../model/kit';
 import { mix, PALETTE as P, type Colour } from '../model/palette';
 import { WALL, wallFrame } from '../model/wall';
-import { pointOn } from '../skeleton';
-import { boundsOf, project, rayThrough, type Camera } from './camera';
+import { localTo, pointOn } from '../skeleton';
+import { project, rayThrough, type Camera } from './camera';
 
 const { halfWidth, halfHeight, thickness } = WALL;
 const SLAB = new Box3(vec(-halfWidth, -thickness, -halfHeight), vec(halfWidth, 0, halfHeight));
@@ -47,8 +47,8 @@ export function wallPainter(
 ): (column: number, row: number, behind: Colour) => WallPixel | undefined {
   const frame = wallFrame(place);
   const toWall = frame.rotation.clone().invert();
-  const ray = new Ray(camera.eye.clone().sub(frame.position).applyQuaternion(toWall));
-  const { min, max } = boundsOf([project(camera, wallCorners(place))]);
+  const ray = new Ray(localTo(frame, camera.eye));
+  const { min, max } = new Box3().setFromArray(project(camera, wallCorners(place)));
   return (column, row, behind) => {
     if (column < min.x - 1 || column > max.x || row < min.y - 1 || row > max.y) return undefined;
     const point = vec();

@@ -2,20 +2,12 @@
 import { SEAT } from '../../model/chair';
 import type { ChairPlace } from '../../model/kit';
 import type { Hand, Pose } from '../../motion/types';
+import { palmOnThigh } from './hands';
 
 export const CHAIR: ChairPlace = { at: [0, 0] };
 
 /** Height of her hip joints when she sits. */
 export const SITTING_HEIGHT = SEAT.height + 0.087;
-
-export const palmOnThigh = (along: number): Hand => ({
-  hold: 'thigh',
-  along,
-  face: [0.25, 0, 1],
-  fingers: [-0.3, -1, 0],
-  elbow: [0.45, -0.2, -1],
-  curl: 0.08,
-});
 
 export const HOLDING_SEAT: Hand = {
   at: [SEAT.halfWidth + 0.018, SEAT.height + 0.03, 0.05],

@@ -1,6 +1,7 @@
 import type { Foot } from '../../motion/types';
 import { defineMove } from '../define';
-import { CHAIR, palmOnThigh, PERCHED, SITTING_HEIGHT } from '../shared/chair';
+import { CHAIR, PERCHED, SITTING_HEIGHT } from '../shared/chair';
+import { palmOnThigh } from '../shared/hands';
 
 const HEEL_DOWN: Foot = { at: [0.125, 0, 1.078], heel: -42, turn: 3, knee: 'up' };
 

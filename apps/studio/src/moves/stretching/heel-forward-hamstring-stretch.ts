@@ -1,6 +1,6 @@
 import type { Foot } from '../../motion/types';
 import { defineMove } from '../define';
-import { palmOnThigh } from '../shared/chair';
+import { palmOnThigh } from '../shared/hands';
 
 const heelAhead = (toesUp: number): Foot => ({ at: [0.1, 0, 0.37], heel: -toesUp, turn: 3, straight: true });
 

@@ -1,5 +1,6 @@
 import { defineMove } from '../define';
-import { CHAIR, palmOnThigh, SEATED, SITTING_HEIGHT } from '../shared/chair';
+import { CHAIR, SEATED, SITTING_HEIGHT } from '../shared/chair';
+import { palmOnThigh } from '../shared/hands';
 
 export const move = defineMove({
   cues: ['Breathe in, lift your chest', 'Breathe out, round gently', 'Move with your breath'],

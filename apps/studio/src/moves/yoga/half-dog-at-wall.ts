@@ -1,16 +1,8 @@
-import { WRIST_HEIGHT } from '../../motion/hand';
 import type { Hand } from '../../motion/types';
 import { defineMove } from '../define';
-import { ALONG_THE_WALL, WALL_AHEAD } from '../shared/wall';
+import { ALONG_THE_WALL, palmsOnWall, WALL_AHEAD } from '../shared/wall';
 
-const ON_WALL: Hand = {
-  at: [0.19, 1.17, WALL_AHEAD.distance - WRIST_HEIGHT],
-  palm: 'front',
-  fingers: 'up',
-  elbow: [1, -0.8, 0],
-  curl: 0,
-  straight: true,
-};
+const ON_WALL: Hand = { ...palmsOnWall(1.17), elbow: [1, -0.8, 0], straight: true };
 
 export const move = defineMove({
   cues: ['Reach your hips back', 'Ears between your arms', 'Knees stay soft'],

@@ -1,5 +1,5 @@
 import { defineMove } from '../define';
-import { palmOnThigh } from '../shared/chair';
+import { palmOnThigh } from '../shared/hands';
 import { foot } from '../shared/standing';
 
 export const move = defineMove({

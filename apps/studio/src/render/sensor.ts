@@ -1,6 +1,7 @@
 /** Finds what is visible at each of a pixel's four samples, and from that the spots that need shading. */
-import { clamp } from '../math';
-import { boundsOf, type Size } from './camera';
+import { clamp } from '@coach/core/numbers';
+import { Box3 } from 'three';
+import type { Size } from './camera';
 import { rasterise, STAGGER, type Target } from './raster';
 
 /** Samples per pixel along each axis. The tables below assume two. */
@@ -51,7 +52,7 @@ export class Spots {
   }
 }
 
-export class Film {
+export class Sensor {
   private readonly target: Required<Target>;
   private readonly spots: Spots;
 
@@ -71,7 +72,7 @@ export class Film {
   expose(screen: Float32Array, triangles: Uint32Array, plain: Int8Array): Spots {
     const { size, target, spots } = this;
     rasterise(target, screen, triangles, 1);
-    const { min, max } = boundsOf([screen]);
+    const { min, max } = new Box3().setFromArray(screen);
     const [left, right] = [min.x, max.x + SAMPLES].map((x) => clamp(x / SAMPLES, 0, size.width) | 0);
     const [top, bottom] = [min.y, max.y + SAMPLES].map((y) => clamp(y / SAMPLES, 0, size.height) | 0);
     spots.count = 0;
