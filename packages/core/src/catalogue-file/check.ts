@@ -5,13 +5,13 @@ import { mediaUrlFinder } from './media-url';
 import { tidyRecord } from './tidy';
 
 /** What the records may refer to. */
-export interface MediaStore {
+interface MediaStore {
   moves: readonly { id: string }[];
   /** Every path in the media folder, relative to it. */
   files: readonly string[];
 }
 
-export type Checked = { videos: Video[] } | { problems: string[] };
+type Checked = { videos: Video[] } | { problems: string[] };
 
 type Mistake = [field: PropertyKey | undefined, what: string];
 

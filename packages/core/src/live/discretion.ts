@@ -1,8 +1,8 @@
+import { bestOf } from '../best-of';
 import { audiencesOf, type Audience } from '../catalogue/audience';
 import type { Catalogue } from '../catalogue/catalogue';
 import { levelRank } from '../catalogue/terms';
 import { isWorkout, type Video } from '../catalogue/video';
-import { bestOf } from '../plan/rules/best-of';
 import { candidateOf } from '../plan/rules/candidate';
 import { EQUIPMENT, type Fit } from '../profile/fit';
 

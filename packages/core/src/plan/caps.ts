@@ -4,7 +4,7 @@ import { MINUTES_PER_SESSION } from '../profile/profile';
 import { TENTHS } from './plan';
 
 /** The most that her plan may ask of her. */
-export interface Caps {
+interface Caps {
   level: Level;
   minutes: number;
   tenths: number;

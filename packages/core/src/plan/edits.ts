@@ -1,9 +1,9 @@
+import { bestOf } from '../best-of';
 import type { CalendarDate } from '../calendar/date';
 import { mapDays } from './days';
 import { openWeek } from './pace';
 import type { Plan, PlanDay, Schedule } from './plan';
 import { dayWith, refitted } from './refit';
-import { bestOf } from './rules/best-of';
 import { herBrief, type Fitting } from './rules/brief';
 import { candidateOf, lineupOf } from './rules/candidate';
 import type { Fault } from './rules/fault';

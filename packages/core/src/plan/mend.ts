@@ -1,9 +1,9 @@
+import { bestOf } from '../best-of';
 import { levelRank } from '../catalogue/terms';
 import { isWorkout } from '../catalogue/video';
 import { sumOf } from '../numbers';
 import { AGE } from '../profile/profile';
 import { PLAN_WEEKS } from './plan';
-import { bestOf } from './rules/best-of';
 import type { Brief } from './rules/brief';
 import { sameKind, weekAt, withWorkout, workoutsIn, type Candidate, type Lineup } from './rules/candidate';
 import type { Fault } from './rules/fault';

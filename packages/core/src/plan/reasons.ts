@@ -5,7 +5,7 @@ import { capsOf } from './caps';
 import { levelOfWeek, openWeek, paceOf, tenthsOfWeek } from './pace';
 import { TENTHS, type Plan, type Reason } from './plan';
 
-export interface Explanation {
+interface Explanation {
   trend: 'up' | 'down' | 'level';
   text: string;
 }

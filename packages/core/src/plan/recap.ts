@@ -5,7 +5,7 @@ import { tallyOf, weekStart } from './days';
 import { tenthsOfWeek } from './pace';
 import { PLAN_WEEKS, type Schedule } from './plan';
 
-export interface Recap {
+interface Recap {
   done: number;
   planned: number;
   /** Of all that she did in those weeks, planned or not. */

@@ -1,6 +1,6 @@
+import { bestOf } from '../best-of';
 import { addDays, DAYS_IN_WEEK, weekdayOf } from '../calendar/date';
 import type { PlanRequest } from './request';
-import { bestOf } from './rules/best-of';
 import { workoutsIn, type Lineup, type Role } from './rules/candidate';
 import { longestDemandingRun, MOST_DEMANDING_RUN } from './rules/soft-rules';
 import { weekFaults, type Load } from './rules/week-faults';

@@ -1,10 +1,10 @@
+import { bestOf } from '../best-of';
 import type { Catalogue } from '../catalogue/catalogue';
 import { levelRank } from '../catalogue/terms';
 import { AGE } from '../profile/profile';
 import { buildSchedule, type Stamp } from './build';
 import { WEEKS, type Schedule } from './plan';
 import type { PlanRequest } from './request';
-import { bestOf } from './rules/best-of';
 import { plannersBrief, type Brief } from './rules/brief';
 import { weekAt, workoutsIn, type Candidate, type Lineup } from './rules/candidate';
 import { weekFaults, type Load } from './rules/week-faults';

@@ -12,7 +12,7 @@ export function minuteTicks(highest: number): number[] {
   return Array.from({ length: INTERVALS + 1 }, (_, index) => index * step);
 }
 
-export interface WeekLabel {
+interface WeekLabel {
   index: number;
   text: string;
 }

@@ -1,7 +1,7 @@
 import { latestDate } from '../calendar/date';
 import type { Records } from '../records/records';
 
-export interface Totals {
+interface Totals {
   /** Every workout that she completed, planned or not. */
   workouts: number;
   /** Done ÷ (done + missed) over all her plans, or null before the first of either. */

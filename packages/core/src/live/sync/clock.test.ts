@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { clockOffset, withProbe } from './clock';
+import { clockOffset, withProbe, type Probe } from './clock';
 
-function probesOver(legs, offset) {
-  return legs.reduce((probes, [up, down], index) => {
+function probesOver(legs: number[][], offset: number) {
+  return legs.reduce<Probe[]>((probes, [up, down], index) => {
     const clientTime = index * 2000;
     return withProbe(probes, { clientTime, serverTime: clientTime + up + offset }, clientTime + up + down);
   }, []);

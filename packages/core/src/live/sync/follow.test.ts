@@ -25,12 +25,12 @@ function pair({ seekMs = 100, speed = 1, guestSec = 100 } = {}) {
     now += FOLLOW_TICK_MS;
   }
 
-  function run(ms) {
+  function run(ms: number) {
     for (const end = now + ms; now < end;) tick();
     return Math.abs(host.positionSec - guest.positionSec);
   }
 
-  function stall(ms) {
+  function stall(ms: number) {
     guest.busyUntil = now + ms;
     run(ms);
   }

@@ -23,7 +23,7 @@ const MISSED_WITHIN_MS = 3000;
 const BACK_OFF_MS = { first: 2000, most: 30_000 };
 
 /** What the guest's phone sees at one tick. `now` is in milliseconds on any steady clock. */
-export interface Sighting {
+interface Sighting {
   now: number;
   host: { playing: boolean; positionSec: number };
   guest: { buffering: boolean; positionSec: number };
@@ -36,7 +36,7 @@ export interface Orders {
   seekSec?: number;
 }
 
-export interface Follower {
+interface Follower {
   /** The latest drifts in seconds, positive when she is behind. */
   drifts: number[];
   rate: number;
@@ -52,7 +52,7 @@ export interface Follower {
   seen?: Sighting;
 }
 
-export interface Step {
+interface Step {
   follower: Follower;
   orders: Orders;
 }

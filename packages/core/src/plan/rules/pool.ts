@@ -13,7 +13,7 @@ export interface Needs {
   minutes: number;
 }
 
-export type Misfit = 'too_short' | 'too_long' | 'too_hard' | 'equipment' | 'made_for_others' | 'unsuited';
+type Misfit = 'too_short' | 'too_long' | 'too_hard' | 'equipment' | 'made_for_others' | 'unsuited';
 
 /** With this many to choose from, a week need not repeat one. */
 const AMPLE_CHOICE = 3;
