@@ -1,9 +1,9 @@
-export type TypedNumber = { value: number } | { problem: 'empty' | 'not_a_number' | 'ambiguous' };
+type TypedNumber = { value: number } | { problem: 'empty' | 'not_a_number' | 'ambiguous' };
 
 /** Arabic, Persian, Devanagari, Bengali and full-width zeros: a phone's number pad types its own digits. */
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
 
-function withLatinDigits(text: string): string {
+export function withLatinDigits(text: string): string {
   return text.replace(/[\u0660-\uff19]/g, (character) => {
     const code = character.charCodeAt(0);
     const zero = ZEROS.find((first) => code >= first && code <= first + 9);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withLatinDigits } from '../typed-number';
 
 export const SIGN_IN_CODE = { digits: 6, minutes: 10, tries: 5 } as const;
 
@@ -14,7 +15,7 @@ export const emailSchema = z
 /** A code copied from a mail often brings spaces with it. */
 export const signInCodeSchema = z
   .string()
-  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite((typed) => withLatinDigits(typed.normalize('NFKC')).replace(/[\s-]/g, ''))
   .regex(
     new RegExp(`^[0-9]{${SIGN_IN_CODE.digits}}$`),
     `Enter the ${SIGN_IN_CODE.digits} digits from the e-mail`,
