@@ -144,6 +144,12 @@ describe('swaps', () => {
     },
   );
 
+  test('when her floor moves run out, a stretch or a rest comes between two turns of the same one', () => {
+    const fit = withLimits('knees', 'pregnant', 'low_bone_density');
+    const flow = { cat_cow: 30, low_lunge: 40, bound_angle: 30 };
+    expect(idsOf(cutOf({}, flow, { fit }))).toEqual(['staff_pose', 'side_lying_rest', 'staff_pose']);
+  });
+
   test('a seated workout stays seated', () => {
     const fit = { ...STANDARD_FIT, limits: ['knees' as const] };
     const { segments, swaps } = cut(catalogue.videoById.get('chair-stretch-b10a') as Workout, catalogue, {

@@ -1,11 +1,13 @@
 import { isMain, movesIn } from '../workout/blocks';
 import { isOnFloor } from '../workout/posture';
-import { isBig } from '../workout/thresholds';
+import { isBig, SET_RECOVERY_SEC } from '../workout/thresholds';
 import type { CutBlock } from './cut-block';
 
-/** The block's floor moves, or its others, as a block of their own. */
+/** The block's floor moves, or its others, as a block of their own. A set that would follow itself goes. */
 function half(block: CutBlock, onFloor: boolean): CutBlock[] {
-  const steps = block.steps.filter((step) => isOnFloor(step.move) === onFloor);
+  const steps = block.steps
+    .filter(({ move }) => isOnFloor(move) === onFloor)
+    .filter(({ move }, index, all) => block.style !== 'sets' || move !== all[index - 1]?.move);
   return steps.length > 0 ? [{ ...block, steps }] : [];
 }
 
@@ -33,6 +35,12 @@ export function withoutLoneMoves(blocks: CutBlock[]): CutBlock[] {
   return blocks;
 }
 
+/** A circuit that opens with the move that ended the last one waits as long as between any two sets of it. */
+function afterRecovery(block: CutBlock, before: CutBlock | undefined): CutBlock {
+  const goesOn = before?.style === 'sets' && before.steps.at(-1)?.move === block.steps[0]?.move;
+  return goesOn && isMain(block) ? { ...block, lead: Math.max(block.lead, SET_RECOVERY_SEC) } : block;
+}
+
 /**
  * A swap can leave a standing move among floor moves, to be got up for in every round. When the slots are
  * free to move, the main part's standing moves all go first.
@@ -44,5 +52,5 @@ export function regrouped(blocks: CutBlock[]): CutBlock[] {
     ...main.flatMap((block) => half(block, false)),
     ...main.flatMap((block) => half(block, true)),
     ...blocks.filter((block) => block.part === 'cooldown'),
-  ]);
+  ]).map((block, index, all) => afterRecovery(block, all[index - 1]));
 }

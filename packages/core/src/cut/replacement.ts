@@ -1,3 +1,4 @@
+import { bestOf } from '../best-of';
 import type { Move } from '../catalogue/move';
 import { isDemanding, levelRank } from '../catalogue/terms';
 import { sumOf } from '../numbers';
@@ -25,7 +26,6 @@ export interface Place {
 
 interface Candidate {
   move: Move;
-  onFloor: boolean;
   likeness: number;
 }
 
@@ -37,6 +37,7 @@ const WEIGHT = {
   shortHold: 200,
   repeat: 100,
   shortSide: 50,
+  lyingStill: 20,
 } as const;
 
 function isHarder(move: Move, than: Move): boolean {
@@ -78,7 +79,7 @@ function candidatesFor(original: Move, block: Block, repertoire: Repertoire): Ca
   return remembered(known, `${original.id} ${block.part} ${block.style}`, () =>
     repertoire.moves
       .filter((move) => belongs(move, original, block) && !isHarder(move, original))
-      .map((move) => ({ move, onFloor: isOnFloor(move), likeness: likenessOf(move, original, block) }))
+      .map((move) => ({ move, likeness: likenessOf(move, original, block) }))
       .sort((a, b) => b.likeness - a.likeness),
   );
 }
@@ -90,7 +91,8 @@ export function isRushed(move: Move, { block, sec, previous }: Place): boolean {
   return perSide(move, sec - lostSec) < HOLD_SEC.min;
 }
 
-function drawbackOf({ move, onFloor }: Candidate, place: Place): number {
+function drawbackOf(move: Move, place: Place): number {
+  const onFloor = isOnFloor(move);
   const rushWeight = move.mode === 'hold' ? WEIGHT.shortHold : WEIGHT.shortSide;
   return (
     (onFloor === (place.mustBeOnFloor ?? onFloor) ? 0 : WEIGHT.floor) +
@@ -107,9 +109,25 @@ export function replacementFor(original: Move, place: Place, repertoire: Reperto
   let best: { move: Move; score: number } | undefined;
   for (const candidate of candidatesFor(original, place.block, repertoire)) {
     if (best && candidate.likeness <= best.score) break;
-    const score = candidate.likeness - drawbackOf(candidate, place);
+    const score = candidate.likeness - drawbackOf(candidate.move, place);
     if (!best || score > best.score) best = { move: candidate.move, score };
   }
   if (!best) throw new Error(`No move can stand in for "${original.id}".`);
   return best.move;
+}
+
+const isBreather = (move: Move): boolean => !isDemanding(move.category) && move.roles.includes('cooldown');
+
+/**
+ * When all that can stand in is the move next to it, a stretch or a rest takes the slot, and she stays where she is.
+ * Cardio keeps its move: she must not lie down with her pulse up.
+ */
+export function unrepeated(move: Move, place: Place, { moves }: Repertoire): Move {
+  if (!place.neighbours.includes(move) || isStillness(move) || move.category === 'cardio') return move;
+  const breathers = moves.filter(
+    (other) => isBreather(other) && postureOf(other) === postureOf(move) && !isHarder(other, move),
+  );
+  const costOf = (other: Move): number =>
+    drawbackOf(other, place) + (isStillness(other) ? WEIGHT.lyingStill : 0);
+  return bestOf([move, ...breathers], costOf) ?? move;
 }

@@ -4,7 +4,7 @@ import { isOnFloor } from '../workout/posture';
 import { isStillness } from '../workout/thresholds';
 import { herMove, type CutBlock, type CutStep } from './cut-block';
 import type { Repertoire } from './repertoire';
-import { isRushed, replacementFor, type Place } from './replacement';
+import { isRushed, replacementFor, unrepeated, type Place } from './replacement';
 import type { Swap } from './timeline';
 
 function swapped(step: CutStep, to: Move, { obstacles }: Repertoire): CutStep {
@@ -84,7 +84,9 @@ export function withHerMoves(
       const place = placeAt(index, step.sec);
       const eased = easier ? easedToday(step.move, place, repertoire) : step.move;
       const replace = !afterBlock && mayGetUp(moves.slice(index), repertoire) ? onTheWayUp : replacementFor;
-      const move = repertoire.obstacles.get(eased) ? replace(eased, place, repertoire) : eased;
+      const move = repertoire.obstacles.get(eased)
+        ? unrepeated(replace(eased, place, repertoire), place, repertoire)
+        : eased;
       moves[index] = move;
       inBlock.add(move);
       return swapped(step, move, repertoire);
