@@ -102,6 +102,13 @@ describe('swaps', () => {
     ]);
   });
 
+  test('a second that a replacement leaves over makes no flicker of a rest', () => {
+    const workout = catalogue.videoById.get('lower-b25a') as Workout;
+    const { segments, durationSec } = cut(workout, catalogue, { fit: withLimits('pregnant') });
+    expect(segments.filter((segment) => segment.durationSec < 3)).toEqual([]);
+    expect(durationSec).toBe(workout.durationSec);
+  });
+
   test('Easier today passes over an easier version that her limits rule out', () => {
     const timeline = cutOf(SETS, { push_up: 30, calf_raise: 30 }, { fit: withLimits('knees'), easier: true });
     expect(timeline.swaps).toMatchObject([{ to: { id: 'wall_push_up' }, reason: 'easier' }]);

@@ -10,6 +10,9 @@ import { looped, moveShots, restShots, type Rests } from './shots';
 import { holdBaseline } from './targets';
 import type { Segment } from './timeline';
 
+/** A shorter rest would be gone before she could read it. */
+const SHORTEST_PAUSE_SEC = 3;
+
 /** What each side of her move gets of the time at hand: whole reps, and no more work than the slot asks for. */
 function doseIn({ block, step }: Slot<CutStep>, availableSec: number): { sec: number; reps?: number } {
   const move = herMove(step);
@@ -67,7 +70,8 @@ export function segmentsOf(blocks: CutBlock[], repertoire: Repertoire, rests: Re
     const { block, step, round } = slot;
     const move = herMove(step);
     const last = segments.at(-1)?.move;
-    const start = Math.max(slotEnd + slot.restSec, now + changeSec(last, move));
+    const readyAt = Math.max(slotEnd + slot.restSec, now + changeSec(last, move));
+    const start = readyAt > now ? Math.max(readyAt, now + SHORTEST_PAUSE_SEC) : now;
     slotEnd += slotSec(slot);
 
     const pieces = workIn(slot, slotEnd - start - settlingSec(move, slots[index + 1]), rests);
