@@ -51,6 +51,12 @@ test('a film may be on another host, and need things that we do not know', () =>
   expect(check(textOf(film))).toEqual({ videos: [film] });
 });
 
+test('a list typed inside one pair of quotes is still a list', () => {
+  expect(check(textOf({ ...FILM, tags: ['morning, high impact'], suits: ['knees; wrists'] }))).toEqual({
+    videos: [{ ...FILM, tags: ['morning', 'high impact'], suits: ['knees', 'wrists'] }],
+  });
+});
+
 describe('names the record and field of', () => {
   const SECONDS = 'must be a whole number of seconds from 1 to 14400, such as 900 for 15 minutes';
 
@@ -70,6 +76,13 @@ describe('names the record and field of', () => {
     expect(check(textOf(FILM, { ...FILM, id: 'dusk', ...mistake }))).toEqual({
       problems: [`Record 2 ("dusk"), ${problem}`],
     });
+  });
+
+  test.each([
+    [textOf({ ...FILM, Equipment: [] }), /^Record 1 \("sunrise"\), Equipment: line 21 repeats this field/],
+    [textOf(FILM, { ...FILM, id: 'dusk' }).replace(/\s*},\s*{/, ','), /^Record 1 .*, id: line 21 repeats/],
+  ])('a field that comes twice (%#)', (text, problem) => {
+    expect(check(text)).toEqual({ problems: [expect.stringMatching(problem)] });
   });
 
   test('every mistake at once', () => {

@@ -1,4 +1,5 @@
-import { getLocation, parse, printParseErrorCode, type ParseError } from 'jsonc-parser';
+import { getLocation, parse, parseTree, printParseErrorCode, type ParseError } from 'jsonc-parser';
+import { plainWords } from '../catalogue/words';
 
 const BYTE_ORDER_MARK = /^\ufeff/;
 const UNDECODED = '\ufffd';
@@ -20,6 +21,9 @@ const HINTS: Partial<Record<ReturnType<typeof printParseErrorCode>, string>> = {
 export const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
+/** A field's name as it is compared, so that "thumb_URL" is `thumbUrl`. */
+export const lettersOf = (name: string): string => plainWords(name).replaceAll(' ', '');
+
 /** Where a mistake is, such as `Record 3 ("sunrise"), level`. */
 export function placeOf(index: number, record: unknown, field?: PropertyKey): string {
   const id = isRecord(record) && typeof record.id === 'string' ? ` (${JSON.stringify(record.id)})` : '';
@@ -27,6 +31,19 @@ export function placeOf(index: number, record: unknown, field?: PropertyKey): st
 }
 
 const lineAt = (text: string, offset: number): number => text.slice(0, offset).split(/\r\n?|\n/).length;
+
+/** Only the last of two would be read, so a record pasted inside another's brackets would take its place. */
+function repeatedFields(text: string, records: unknown[]): string[] {
+  return (parseTree(text)?.children ?? []).flatMap(({ type, children = [] }, index) => {
+    if (type !== 'object') return [];
+    const fields = children.map(({ children, offset }) => ({ name: String(children?.[0]?.value), offset }));
+    const names = fields.map(({ name }) => lettersOf(name));
+    const repeat = fields.find(({ name }, at) => names.indexOf(lettersOf(name)) < at);
+    if (!repeat) return [];
+    const place = placeOf(index, records[index], repeat.name);
+    return `${place}: line ${lineAt(text, repeat.offset)} repeats this field: delete one, or put }, { between two records`;
+  });
+}
 
 /** The records in the file's text. `JSON.parse` cannot say in which of them it stopped. */
 export function parseRecords(fileText: string): { records: unknown[] } | { problems: string[] } {
@@ -42,7 +59,10 @@ export function parseRecords(fileText: string): { records: unknown[] } | { probl
     return { problems: ['The file must be a list of records: [ { … }, { … } ]'] };
   }
   const [first] = errors;
-  if (!first) return { records };
+  if (!first) {
+    const problems = repeatedFields(text, records);
+    return problems.length > 0 ? { problems } : { records };
+  }
 
   const [index, field] = getLocation(text, first.offset).path;
   const place = typeof index === 'number' ? placeOf(index, records[index], field) : 'The file';

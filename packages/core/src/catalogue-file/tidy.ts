@@ -1,10 +1,9 @@
 import { videoSchema } from '../catalogue/video';
 import { plainWords } from '../catalogue/words';
-import { isRecord } from './json';
+import { isRecord, lettersOf } from './json';
 
 type Tidy = (value: unknown) => unknown;
 
-const lettersOf = (name: string): string => plainWords(name).replaceAll(' ', '');
 const FIELDS = new Map(Object.keys(videoSchema.shape).map((field) => [lettersOf(field), field]));
 
 /** Plans go by these names, so "Dumbbell" must not pass for something that she need not own. */
@@ -27,10 +26,15 @@ const text =
   (value) =>
     typeof value === 'string' ? tidy(value.normalize('NFC').trim()) : value;
 
+/** "morning, high impact" is two items. */
+const itemsIn = (item: unknown): unknown[] => (typeof item === 'string' ? item.split(/[,;]/) : [item]);
+
 const list =
   (tidy: (item: string) => string | string[]): Tidy =>
   (value) =>
-    Array.isArray(value) ? [...new Set(value.flatMap(text(tidy)))].filter((item) => item !== '') : value;
+    Array.isArray(value)
+      ? [...new Set(value.flatMap(itemsIn).flatMap(text(tidy)))].filter((item) => item !== '')
+      : value;
 
 /** Pasted text brings line breaks and no-break spaces with it. */
 const oneLine = (typed: string): string => typed.replace(/[\s\p{Cc}]+/gu, ' ').trim();
