@@ -27,8 +27,6 @@ interface FilmOptions {
 const text = { type: 'string' } as const;
 const list = { type: 'string', multiple: true } as const;
 
-const itemsOf = (typed: string[] = []): string[] => typed.flatMap((items) => items.split(/[,;]/));
-
 function idFrom(title: string): string {
   const words = plainWords(title).match(/[a-z0-9]+/g);
   return words ? words.join('-').slice(0, 60) : `film-${hashText(title).toString(36)}`;
@@ -71,9 +69,9 @@ export function readOptions(args: string[]): FilmOptions | null {
       description,
       category,
       level,
-      equipment: itemsOf(values.equipment),
-      tags: itemsOf(values.tags),
-      suits: itemsOf(values.suits),
+      equipment: values.equipment ?? [],
+      tags: values.tags ?? [],
+      suits: values.suits ?? [],
     },
   };
 }
