@@ -15,6 +15,7 @@ import { useRecords } from '@/store/use-records';
 import { goBack } from '@/ui/back-button';
 import { Button } from '@/ui/button';
 import { useHardwareBack } from '@/ui/hardware-back';
+import { useLeaveGuard } from '@/ui/leave-guard';
 import { Note } from '@/ui/note';
 import { Screen } from '@/ui/screen';
 import { Inline, Stack } from '@/ui/stack';
@@ -27,14 +28,18 @@ export function OnboardingScreen(): ReactNode {
   const profile = useRecords((records) => records.profile);
   const storedFit = useRecords((records) => records.fit);
   const form = useProfileForm(profile);
-  const [chosenFit, setFit] = useState(profile && storedFit);
+  const [chosenFit, setFit] = useState<Fit>();
   const [index, setIndex] = useState(0);
+  const [firstProfile] = useState(profile);
+  // A profile that a restore brings supersedes her answers here.
+  const guard = useLeaveGuard(profile === firstProfile && (form.isDirty || chosenFit !== undefined));
   const generation = useGeneration(() =>
-    invite ? router.replace(`/join/${invite}`) : router.dismissTo('/plan'),
+    guard.leave(() => (invite ? router.replace(`/join/${invite}`) : router.dismissTo('/plan'))),
   );
 
   const step = STEPS[index] ?? STEPS[0];
-  const fit: Fit = chosenFit ?? { equipment: [], limits: form.senior ? ['no_jumping'] : [] };
+  const firstFit: Fit = profile ? storedFit : { equipment: [], limits: form.senior ? ['no_jumping'] : [] };
+  const fit = chosenFit ?? firstFit;
   const generating = generation.status !== 'idle';
   const stepBack = index > 0 ? () => setIndex(index - 1) : undefined;
   useHardwareBack(generating ? generation.cancel : stepBack);
@@ -49,6 +54,7 @@ export function OnboardingScreen(): ReactNode {
     return (
       <Screen narrow title="Your plan" back={generation.cancel}>
         <GenerationView generation={generation} />
+        {guard.question}
       </Screen>
     );
   }
@@ -99,6 +105,7 @@ export function OnboardingScreen(): ReactNode {
           <Button variant="quiet" label="Privacy" onPress={() => router.push('/privacy')} />
         </Inline>
       )}
+      {guard.question}
     </Screen>
   );
 }
