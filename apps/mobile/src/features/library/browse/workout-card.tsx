@@ -44,6 +44,7 @@ export const WorkoutCard = memo(function WorkoutCard({ video, lengthSec, sideway
       <Stack
         gap={2}
         grow={sideways}
+        justify="center"
         style={[styles.words, !sideways && { minHeight: WORDS_HEIGHT * fontScale }]}
       >
         <Inline gap={4}>
@@ -52,9 +53,7 @@ export const WorkoutCard = memo(function WorkoutCard({ video, lengthSec, sideway
             {label}
           </Text>
         </Inline>
-        <Text variant="strong" style={styles.title}>
-          {video.title}
-        </Text>
+        <Text variant="strong">{video.title}</Text>
         <Text variant="small" color={ink}>
           {factsLine(facts)}
         </Text>
@@ -69,5 +68,4 @@ const styles = StyleSheet.create({
   stillAbove: { aspectRatio: COVER_RATIO },
   stillBeside: { width: 88 },
   words: { margin: 12 },
-  title: { flexGrow: 1 },
 });
