@@ -1,6 +1,7 @@
 import type { Move } from '@coach/core/catalogue/move';
 import { isWorkout, type Video } from '@coach/core/catalogue/video';
 import { cut } from '@coach/core/cut/cut';
+import { descriptionOf } from '@coach/core/cut/description';
 import { outlineOf } from '@coach/core/cut/outline';
 import { equipmentFor } from '@coach/core/workout/equipment';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -40,6 +41,8 @@ function VideoDetail({ video }: { video: Video }): ReactNode {
     [video, catalogue, fit, choices],
   );
   const stitchNow = useStitchAhead(timeline);
+  const description =
+    timeline && isWorkout(video) ? descriptionOf(video, catalogue, timeline) : video.description;
 
   const buttons = <StartButtons video={video} onStart={stitchNow} />;
   const contents = (
@@ -49,7 +52,7 @@ function VideoDetail({ video }: { video: Video }): ReactNode {
         durationSec={(timeline ?? video).durationSec}
         equipment={timeline ? equipmentFor(timeline.segments.map(({ move }) => move)) : video.equipment}
       />
-      {video.description !== '' && <Text color="muted">{video.description}</Text>}
+      {description !== '' && <Text color="muted">{description}</Text>}
       {day && <LaterDayNote day={day} />}
       <OverCapsNote video={video} />
       {timeline ? <SwapNotes swaps={timeline.swaps} /> : <FilmNotes video={video} />}
