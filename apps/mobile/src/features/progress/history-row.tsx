@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useVideo } from '@/media/catalogue';
 import { VideoThumbnail } from '@/media/video-thumbnail';
+import { factsLine } from '@/planning/day-look';
 import { formatMinutes } from '@/ui/format';
 import { Row } from '@/ui/row';
 
@@ -18,7 +19,7 @@ export function HistoryRow({ log, today }: { log: WorkoutLog; today: CalendarDat
   return (
     <Row
       title={log.title}
-      detail={facts.join(' · ')}
+      detail={factsLine(facts)}
       leading={<VideoThumbnail video={video} />}
       chevron
       onPress={() => router.push(`/log/${log.id}`)}
