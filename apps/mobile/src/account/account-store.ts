@@ -23,6 +23,8 @@ export interface AccountState extends Stored {
   signOut: () => Promise<void>;
   deleteAccount: () => Promise<void>;
   withToken: WithToken;
+  /** For a token that the server no longer knows. */
+  forgetToken: (token: string) => void;
   rememberLobby: (sessionId: string) => void;
   forgetLobby: (sessionId: string) => void;
 }
@@ -38,15 +40,20 @@ function readVault(vault: Vault): Stored {
 
 export function createAccountStore(auth: AuthService, vault: Vault): StoreApi<AccountState> {
   return createStore<AccountState>((set, get) => {
-    async function forget(): Promise<void> {
-      set(SIGNED_OUT);
-      await vault.clear();
+    /** Another tab may have signed her out, or in afresh, since this one read the vault. */
+    const isInVault = (token: string): boolean => readVault(vault).account?.token === token;
+
+    function forgetToken(token: string): void {
+      if (get().account?.token === token) set(SIGNED_OUT);
+      // If it stays, it is refused and forgotten again at the next launch.
+      if (isInVault(token)) vault.clear().catch(() => undefined);
     }
 
     function setLobby(lobbyId: string | undefined): void {
       const { account } = get();
       if (!account) return;
       set({ lobbyId });
+      if (!isInVault(account.token)) return;
       // It is only a short cut: the session's code leads back there too.
       vault.write(JSON.stringify({ account, lobbyId })).catch(() => undefined);
     }
@@ -57,8 +64,7 @@ export function createAccountStore(auth: AuthService, vault: Vault): StoreApi<Ac
       try {
         return await call(account.token);
       } catch (error) {
-        const expired = error instanceof ServerError && error.code === 'signed_out';
-        if (expired && get().account === account) await forget();
+        if (error instanceof ServerError && error.code === 'signed_out') forgetToken(account.token);
         throw error;
       }
     };
@@ -66,6 +72,7 @@ export function createAccountStore(auth: AuthService, vault: Vault): StoreApi<Ac
     return {
       ...readVault(vault),
       withToken,
+      forgetToken,
       rememberLobby: setLobby,
       forgetLobby(sessionId) {
         if (get().lobbyId === sessionId) setLobby(undefined);
@@ -78,12 +85,10 @@ export function createAccountStore(auth: AuthService, vault: Vault): StoreApi<Ac
       async signOut() {
         const { account } = get();
         if (account) auth.logout(account.token).catch(() => undefined);
-        await forget();
+        set(SIGNED_OUT);
+        await vault.clear();
       },
-      async deleteAccount() {
-        await withToken((token) => auth.deleteAccount(token));
-        await forget();
-      },
+      deleteAccount: () => withToken((token) => auth.deleteAccount(token).then(() => forgetToken(token))),
     };
   });
 }

@@ -3,14 +3,14 @@ import type { Invite } from '@coach/core/live/partners';
 import { LIVE_TIMING } from '@coach/core/live/timing';
 import { useEffect, useState } from 'react';
 import { useAccount } from '@/account/use-account';
+import { onReturn } from '@/services/on-return';
 import { useServices } from '@/services/services';
 import { openLine } from '../connection/line';
-import { onReturn } from '@/services/on-return';
 
 /** The invites that are open to her, for as long as she is signed in and the app is open. */
 export function useInvites(): { invites: Invite[]; decline: (invite: Invite) => void } {
   const { liveChannel, liveSessions, connectivity } = useServices();
-  const { account, withToken, signOut } = useAccount();
+  const { account, withToken, forgetToken } = useAccount();
   const [invites, setInvites] = useState<Invite[]>([]);
 
   useEffect(() => {
@@ -28,7 +28,7 @@ export function useInvites(): { invites: Invite[]; decline: (invite: Invite) => 
       // With no word from the server, any of them may have been withdrawn.
       onDrop: () => setInvites([]),
       onEnd: (reason) => {
-        if (reason === 'signed_out') void signOut();
+        if (reason === 'signed_out') forgetToken(account.token);
       },
     });
     const stopWaking = onReturn(connectivity, () => line.wake());
@@ -37,7 +37,7 @@ export function useInvites(): { invites: Invite[]; decline: (invite: Invite) => 
       line.close();
       setInvites([]);
     };
-  }, [account, connectivity, liveChannel, liveSessions, signOut, withToken]);
+  }, [account, connectivity, forgetToken, liveChannel, liveSessions, withToken]);
 
   function decline(invite: Invite): void {
     setInvites(invites.filter((other) => other !== invite));
