@@ -113,8 +113,17 @@ it('ends with the video, or when she skips past the last move', () => {
   const [played, skipped] = [started(), started()];
   played.player.finish();
   skipped.controller.seek(900);
-  for (const { state } of [played, skipped])
+  for (const { controller, state } of [played, skipped]) {
     expect(state()).toMatchObject({ positionSec: 600, playing: false, ended: true });
+    expect(controller.position()).toBe(600);
+  }
+});
+
+it('ends with the new cut, when that is longer than the one she began', () => {
+  const { controller, state } = started();
+  controller.setDuration(660);
+  controller.seek(630);
+  expect(state()).toMatchObject({ positionSec: 630, ended: false });
 });
 
 it('holds her place through a failure, and plays on from it after a retry', () => {

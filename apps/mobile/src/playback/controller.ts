@@ -32,7 +32,7 @@ export class PlaybackController {
   private disagreements = 0;
 
   constructor(
-    private readonly durationSec: number,
+    private durationSec: number,
     { positionSec = 0, playedSec = 0, playing = false }: PlaybackStart,
   ) {
     this.playhead = new Playhead(playedSec);
@@ -48,7 +48,7 @@ export class PlaybackController {
 
   /** Exact at the moment of asking, where `state` is up to a tick old. */
   position = (): number => {
-    if (this.attached?.isLoaded)
+    if (this.attached?.isLoaded && !this.state.getState().ended)
       this.playhead.follow(this.attached.player.currentTime, this.attached.player.playbackRate);
     return this.playhead.positionSec;
   };
@@ -77,6 +77,10 @@ export class PlaybackController {
     if (positionSec === this.durationSec) this.end();
     else this.state.setState({ positionSec, ended: false });
   };
+
+  setDuration(durationSec: number): void {
+    this.durationSec = durationSec;
+  }
 
   setRate = (rate: number): void => {
     this.rate = rate;
@@ -136,6 +140,7 @@ export class PlaybackController {
   private end(): void {
     this.attached?.player.pause();
     this.position();
+    this.playhead.jumpTo(this.durationSec);
     this.state.setState({ positionSec: this.durationSec, playing: false, ended: true });
   }
 }

@@ -1,8 +1,9 @@
 import type { Video } from '@coach/core/catalogue/video';
 import type { Timeline } from '@coach/core/cut/timeline';
 import { momentAt, type Moment } from '@coach/core/playback/moment';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { useStore } from 'zustand';
 import { PlaybackController, type PlaybackStart, type PlaybackState } from './controller';
 import { useSource, type Load } from './use-source';
@@ -17,18 +18,25 @@ export interface Playback {
   retry: () => void;
 }
 
-/** A new timeline of the same length carries on from the same place. Playing does not redraw the caller. */
+/** She may be in another app before the workout begins, and a link can open another screen over it. */
+function usePauseWhileAway(controller: PlaybackController): void {
+  const isInFront = useIsFocused();
+  useEffect(() => {
+    function pauseIfAway(state: AppStateStatus): void {
+      if (state === 'background' || !isInFront) controller.pause();
+    }
+    pauseIfAway(AppState.currentState);
+    const subscription = AppState.addEventListener('change', pauseIfAway);
+    return () => subscription.remove();
+  }, [controller, isInFront]);
+}
+
+/** A new timeline carries on from the same place. Playing does not redraw the caller. */
 export function usePlayback(video: Video, timeline: Timeline | null, start: PlaybackStart): Playback {
   const { durationSec } = timeline ?? video;
   const [controller] = useState(() => new PlaybackController(durationSec, start));
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'background' && controller.pause(),
-    );
-    return () => subscription.remove();
-  }, [controller]);
+  useEffect(() => controller.setDuration(durationSec), [controller, durationSec]);
+  usePauseWhileAway(controller);
 
   return { video, timeline, durationSec, controller, ...useSource(video, timeline) };
 }

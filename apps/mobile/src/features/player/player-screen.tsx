@@ -34,11 +34,15 @@ function NewWorkout(): ReactNode {
 export function PlayerScreen(): ReactNode {
   const route = useVideoRoute();
   const { records } = useRecordStore();
-  const [earlier, setEarlier] = useState(() => records().checkpoint);
+  const [earlier, setEarlier] = useState<Checkpoint | null>(() => {
+    const { checkpoint } = records();
+    // Whatever she resumes here, she does by herself.
+    return checkpoint && { ...checkpoint, together: false };
+  });
   const [isResuming, setIsResuming] = useState(route.resume === '1');
 
   function resume(checkpoint: Checkpoint): void {
-    setEarlier({ ...checkpoint, together: false });
+    setEarlier(checkpoint);
     setIsResuming(true);
   }
 

@@ -10,8 +10,8 @@ export function leadRoom(client: RoomClient, controller: PlaybackController): ()
   let confirmation: ReturnType<typeof setTimeout> | undefined;
 
   function beat(): void {
-    const { playing, buffering, failed, ended, positionSec } = controller.state.getState();
-    client.heartbeat(playing && !buffering && !failed, ended ? positionSec : controller.position());
+    const { playing, buffering, failed } = controller.state.getState();
+    client.heartbeat(playing && !buffering && !failed, controller.position());
     client.setStatus(playing && !failed ? 'active' : 'paused');
   }
 
