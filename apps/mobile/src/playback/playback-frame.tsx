@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
-import { useServices } from '@/services/services';
 import { useHardwareBack } from '@/ui/hardware-back';
 import { useLayout } from '@/ui/layout';
 import { Page } from '@/ui/page';
 import { useShortcuts } from './shortcuts';
+import { useKeepAwake } from './use-keep-awake';
 import type { Playback } from './use-playback';
 import { useSpokenCues } from './use-spoken-cues';
 
@@ -17,9 +17,8 @@ interface Props extends ViewProps {
 
 /** What every screen that plays a workout does: it speaks, stays awake, and is left only through `onClose`. */
 export function PlaybackFrame({ playback, onClose, statusBar, children, ...view }: Props): ReactNode {
-  const { screenLock } = useServices();
   const { landscape } = useLayout();
-  useEffect(() => screenLock.keepAwake(), [screenLock]);
+  useKeepAwake();
   useSpokenCues(playback);
   useHardwareBack(onClose);
   useShortcuts({ Escape: onClose });

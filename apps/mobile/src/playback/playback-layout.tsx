@@ -22,7 +22,7 @@ interface Props {
   /** Without it, the bar only shows progress. */
   onSeek?: (positionSec: number) => void;
   /** She opened the signs to stop. */
-  onStopSigns?: () => void;
+  onStopSigns: () => void;
   /** Above the stage when upright, and at the top of the panel in landscape. */
   header: ReactNode;
   /** Floats in the stage's upper corner. */

@@ -55,7 +55,6 @@ export function Readout({ playback, compact }: Props): ReactNode {
         variant="move"
         level={1}
         aria-live="polite"
-
         {...fitted('move', title.length * NAME_WIDTH_PER_LETTER)}
       >
         {title}

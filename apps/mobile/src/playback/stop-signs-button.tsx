@@ -35,11 +35,11 @@ function StopSignsSheet({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-export function StopSignsButton({ onOpen }: { onOpen?: () => void }): ReactNode {
+export function StopSignsButton({ onOpen }: { onOpen: () => void }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function open(): void {
-    onOpen?.();
+    onOpen();
     setIsOpen(true);
   }
 

@@ -1,8 +1,8 @@
 import type { Checkpoint } from '@coach/core/records/checkpoint';
 import { useEffect } from 'react';
+import { useChangeRecords } from '@/store/use-records';
 import { progressOf } from './checkpoints';
 import type { PlaybackController } from './controller';
-import { useChangeRecords } from '@/store/use-records';
 
 const SAVE_EVERY_SEC = 3;
 

@@ -1,11 +1,20 @@
 import { positionAt } from '@coach/core/live/playback';
 import { follow, FOLLOW_TICK_MS, NEW_FOLLOWER, type Orders } from '@coach/core/live/sync/follow';
+import { LIVE_TIMING } from '@coach/core/live/timing';
 import { AppState } from 'react-native';
 import type { Playback } from '@/playback/use-playback';
 import type { RoomClient } from './room-client';
 
 /** Every seek buffers for a moment, which is not worth telling the host. */
 const STALL_MS = 1500;
+
+/** Unknown once a playing host has fallen silent: she may have paused, while her last position ran on to the end. */
+function hostNow({ state, clock }: RoomClient): { playing: boolean; positionSec: number } | undefined {
+  const playback = state.getState().room?.playback;
+  const now = clock.now();
+  if (!playback || (playback.playing && now - playback.sentAt > LIVE_TIMING.silenceMs)) return undefined;
+  return { playing: playback.playing, positionSec: positionAt(playback, now) };
+}
 
 /**
  * Keeps the guest's player with the host's, until the returned function is called. `onInterrupted` reports a pause by
@@ -43,11 +52,8 @@ export function followHost(
     if (!guest.buffering) flowingAt = now;
     client.setStatus(now - flowingAt > STALL_MS ? 'paused' : 'active');
 
-    // Until she has heard from the host, she sets her own pace.
-    const playback = client.state.getState().room?.playback;
-    const host = playback
-      ? { playing: playback.playing, positionSec: positionAt(playback, client.clock.now()) }
-      : { playing: true, positionSec: guest.positionSec };
+    // Without word from the host, she sets her own pace.
+    const host = hostNow(client) ?? { playing: true, positionSec: guest.positionSec };
     const step = follow(follower, { now, host, guest, durationSec });
     follower = step.follower;
     obey(step.orders);

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useAccount } from '@/account/use-account';
-import { useServices } from '@/services/services';
 import { onReturn } from '@/services/on-return';
+import { useServices } from '@/services/services';
 import { RoomClient } from './room-client';
 
 export function useRoomClient(sessionId: string): RoomClient {

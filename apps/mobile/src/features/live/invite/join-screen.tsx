@@ -1,5 +1,6 @@
 import { API_ERRORS } from '@coach/core/api-error';
 import { INVITE_CODE_LENGTH, parseInviteCode } from '@coach/core/live/invite-code';
+import { LIVE_TIMING } from '@coach/core/live/timing';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -50,8 +51,8 @@ function JoinForm({ linked, displayName }: { linked: string; displayName: string
   return (
     <Screen narrow back gap={16} title="Join a friend">
       <Text color="muted">
-        Enter the {INVITE_CODE_LENGTH} characters on your friend’s screen, or paste her link. A code works for
-        15 minutes.
+        Enter the {INVITE_CODE_LENGTH} characters on your friend’s screen, or paste her link. A code works for{' '}
+        {LIVE_TIMING.inviteMs / 60_000} minutes.
       </Text>
       <Field
         label="Invite code"

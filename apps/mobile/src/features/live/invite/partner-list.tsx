@@ -12,9 +12,7 @@ import { useRecentPartners } from '../use-recent-partners';
 
 export function PartnerList(): ReactNode {
   const { partners, remove } = useRecentPartners();
-  const removal = useAttempt();
   const [chosen, setChosen] = useState<RecentPartner>();
-  const close = (): void => setChosen(undefined);
   if (partners.length === 0) return null;
 
   return (
@@ -38,17 +36,34 @@ export function PartnerList(): ReactNode {
         ))}
       </RowGroup>
       {chosen && (
-        <ConfirmSheet
-          danger
-          title={`Remove ${chosen.displayName}?`}
-          message="She won’t be able to send you invites. You can still train together with a new code."
-          confirmLabel="Remove"
-          busy={removal.busy}
-          error={removal.failure}
-          onConfirm={() => removal.run(() => remove(chosen).then(close))}
-          onClose={close}
+        <RemovePartnerSheet
+          name={chosen.displayName}
+          remove={() => remove(chosen)}
+          onClose={() => setChosen(undefined)}
         />
       )}
     </>
+  );
+}
+
+interface SheetProps {
+  name: string;
+  remove: () => Promise<void>;
+  onClose: () => void;
+}
+
+function RemovePartnerSheet({ name, remove, onClose }: SheetProps): ReactNode {
+  const { run, busy, failure } = useAttempt();
+  return (
+    <ConfirmSheet
+      danger
+      title={`Remove ${name}?`}
+      message="She won’t be able to send you invites. You can still train together with a new code."
+      confirmLabel="Remove"
+      busy={busy}
+      error={failure}
+      onConfirm={() => run(() => remove().then(onClose))}
+      onClose={onClose}
+    />
   );
 }

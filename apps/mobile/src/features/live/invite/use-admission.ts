@@ -14,7 +14,8 @@ export function useAdmission(): Omit<Attempt, 'run'> & { enter: (ask: AskForSeat
   async function enter(ask: AskForSeat): Promise<void> {
     const { session } = await withToken(ask);
     rememberLobby(session.id);
-    if (navigation.isFocused()) router.replace(`/live/session/${session.id}`);
+    // Joining is outside the main stack, so `replace` would mount a second one over the first.
+    if (navigation.isFocused()) router.dismissTo(`/live/session/${session.id}`);
   }
 
   return { ...attempt, enter: (ask) => run(() => enter(ask)) };

@@ -4,7 +4,7 @@ import UserMinus from 'lucide-react-native/icons/user-round-minus';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/account/use-account';
-import { useServices } from '@/services/services';
+import { useKeepAwake } from '@/playback/use-keep-awake';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { useHardwareBack } from '@/ui/hardware-back';
@@ -16,7 +16,7 @@ import { useEndSession } from '../connection/use-end-session';
 import { FitNotes } from '../fit-notes';
 import { LinkNote } from '../link-note';
 import { RemoveGuestSheet } from '../remove-guest-sheet';
-import type { Seat } from '../session/seat';
+import type { Seat } from '../seat';
 import { Waiting } from '../waiting';
 import { WorkoutRow } from '../workout-row';
 import { InviteCard } from './invite-card';
@@ -32,7 +32,6 @@ interface Props {
 
 /** Where the host shares her invite, and where the guest waits for the start. */
 export function Lobby({ seat: { client, sessionId, role, video }, ready }: Props): ReactNode {
-  const { screenLock } = useServices();
   const { forgetLobby } = useAccount();
   const endSession = useEndSession(sessionId);
   const session = useStore(client.state, ({ room }) => room?.session);
@@ -50,7 +49,7 @@ export function Lobby({ seat: { client, sessionId, role, video }, ready }: Props
 
   const back = hosting ? () => setSheet('cancel') : leave;
   useHardwareBack(back);
-  useEffect(() => screenLock.keepAwake(), [screenLock]);
+  useKeepAwake();
   useEffect(() => client.setStatus(ready ? 'active' : 'paused'), [client, ready]);
 
   const removeButton = hosting && partner && (

@@ -9,11 +9,11 @@ import { useShortcuts } from '@/playback/shortcuts';
 import type { Playback } from '@/playback/use-playback';
 import { IconButton } from '@/ui/icon-button';
 import { Inline } from '@/ui/stack';
+import type { Seat } from '../seat';
 import { Counters } from './counters';
 import { MoveButtons } from './move-buttons';
 import { PartnerPill } from './partner-pill';
 import { ReactionBubble, ReactionButtons } from './reactions';
-import type { Seat } from './seat';
 import { SessionNotes } from './session-notes';
 import type { SharedControls } from './use-shared-playback';
 

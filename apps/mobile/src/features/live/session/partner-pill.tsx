@@ -8,7 +8,7 @@ import { useColors } from '@/ui/theme';
 import { RADIUS, TOUCH_TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { RemoveGuestSheet } from '../remove-guest-sheet';
-import type { Seat } from './seat';
+import type { Seat } from '../seat';
 
 const STATUS = {
   active: { label: 'Active', color: 'brand' },

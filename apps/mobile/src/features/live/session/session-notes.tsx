@@ -6,7 +6,7 @@ import { formatCountdown } from '@/ui/format';
 import { Note } from '@/ui/note';
 import { FitNotes } from '../fit-notes';
 import { LinkNote } from '../link-note';
-import type { Seat } from './seat';
+import type { Seat } from '../seat';
 import { useHasLasted } from './use-has-lasted';
 import { WHY_OVER } from './why-over';
 

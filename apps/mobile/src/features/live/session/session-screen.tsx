@@ -8,9 +8,9 @@ import { UnfinishedWorkout } from '@/playback/unfinished-workout';
 import { useRecordStore } from '@/store/use-records';
 import { useRoomClient } from '../connection/use-room-client';
 import { Lobby } from '../lobby/lobby';
+import type { Seat } from '../seat';
 import { LiveWorkout } from './live-workout';
 import { OutsideRoom } from './outside-room';
-import type { Seat } from './seat';
 import { useGoSolo } from './use-go-solo';
 import { useReadyCatalogue } from './use-ready-catalogue';
 
@@ -48,7 +48,7 @@ function Seated({ seat, outside }: { seat: Seat; outside: ReactNode }): ReactNod
   if (!isUnderWay && started && catalogue && !over) setIsUnderWay(true);
 
   useEffect(() => {
-    if (isUnderWay || over) forgetLobby(sessionId);
+    if (isUnderWay || (over && over !== 'replaced')) forgetLobby(sessionId);
   }, [isUnderWay, over, forgetLobby, sessionId]);
 
   if (isUnderWay && catalogue && over !== 'replaced')

@@ -1,7 +1,7 @@
 import { entryPoint } from '@coach/core/live/sync/room';
 import type { Checkpoint } from '@coach/core/records/checkpoint';
 import { newCheckpoint } from '@/playback/checkpoints';
-import type { Seat } from './seat';
+import type { Seat } from '../seat';
 
 /** Where her player starts, for a new session and after a reload. */
 export function startingPoint(

@@ -1,9 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { usePlaybackState, type Playback } from '@/playback/use-playback';
 import { followHost } from '../connection/follow-host';
 import { leadRoom } from '../connection/lead-room';
-import type { Seat } from './seat';
+import type { Seat } from '../seat';
 
 export interface SharedControls {
   /** Whether she herself has paused. The host pauses both; the guest takes a break and catches up after it. */
@@ -26,6 +27,7 @@ export function useSharedPlayback(
   const follows = useStore(client.state, ({ over }) => role === 'guest' && !over);
   const paused = usePlaybackState(playback, ({ playing }) => !follows && !playing);
   const [onBreak, setOnBreak] = useState(false);
+  const isTraining = useIsFocused() && !onBreak && !stopped;
 
   useEffect(() => {
     if (follows) return;
@@ -35,10 +37,10 @@ export function useSharedPlayback(
 
   useEffect(() => {
     if (!follows) return;
-    if (!onBreak && !stopped) return followHost(client, { controller, durationSec }, () => setOnBreak(true));
+    if (isTraining) return followHost(client, { controller, durationSec }, () => setOnBreak(true));
     controller.pause();
     client.setStatus('paused');
-  }, [follows, onBreak, stopped, client, controller, durationSec]);
+  }, [follows, isTraining, client, controller, durationSec]);
 
   function seek(positionSec: number): void {
     controller.seek(positionSec);
