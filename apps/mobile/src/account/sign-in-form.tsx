@@ -1,5 +1,6 @@
 import { emailSchema } from '@coach/core/account/sign-in';
 import { useState, type ReactNode } from 'react';
+import { ServerError } from '@/services/server-error';
 import { useServices } from '@/services/services';
 import { Field } from '@/ui/field';
 import { ErrorNote } from '@/ui/note';
@@ -15,15 +16,31 @@ export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }): ReactNo
   const [typed, setTyped] = useState('');
   const [mistake, setMistake] = useState<string>();
   const [sentTo, setSentTo] = useState<string>();
+  const [refusedFor, setRefusedFor] = useState<string>();
+
+  async function requestCode(email: string): Promise<void> {
+    try {
+      await auth.requestCode(email);
+      setSentTo(email);
+    } catch (error) {
+      setRefusedFor(error instanceof ServerError && error.code === 'too_many_tries' ? email : undefined);
+      throw error;
+    }
+  }
 
   function send(): void {
     const email = emailSchema.safeParse(typed);
     setMistake(email.error?.issues[0]?.message);
-    if (email.success) sending.run(() => auth.requestCode(email.data).then(() => setSentTo(email.data)));
+    if (email.success) sending.run(() => requestCode(email.data));
   }
 
   if (sentTo)
     return <CodeForm email={sentTo} onChangeEmail={() => setSentTo(undefined)} onSignedIn={onSignedIn} />;
+
+  // No more codes will be sent for now, but the last one may still work.
+  const enterLastCode = refusedFor
+    ? { label: 'Enter my last code', onPress: () => setSentTo(refusedFor) }
+    : undefined;
   return (
     <Stack gap={16}>
       <Text color="muted">
@@ -42,7 +59,7 @@ export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }): ReactNo
         onSubmitEditing={send}
         error={mistake}
       />
-      <ErrorNote message={sending.failure} />
+      <ErrorNote message={sending.failure} action={enterLastCode} />
       <OnlineButton label="Send me a code" busy={sending.busy} onPress={send} />
     </Stack>
   );
