@@ -48,8 +48,8 @@ function JoinForm({ linked, displayName }: { linked: string; displayName: string
     if (linked) joinByLink(linked);
   }, [linked]);
 
-  return (
-    <Screen narrow back gap={16} title="Join a friend">
+  const byHand = (
+    <>
       <Text color="muted">
         Enter the {INVITE_CODE_LENGTH} characters on your friend’s screen, or paste her link. A code works for{' '}
         {LIVE_TIMING.inviteMs / 60_000} minutes.
@@ -66,13 +66,18 @@ function JoinForm({ linked, displayName }: { linked: string; displayName: string
         error={failure}
       />
       <OnlineButton label="Join" busy={busy} onPress={() => join(typed)} />
+    </>
+  );
+
+  return (
+    <Screen narrow back gap={16} title="Join a friend">
+      {scanning ? <Scanner onScan={onScan} fallback={byHand} /> : byHand}
       <Button
         variant="secondary"
         icon={ScanLine}
         label={scanning ? 'Stop scanning' : 'Scan her QR code'}
         onPress={() => setScanning(!scanning)}
       />
-      {scanning && <Scanner onScan={onScan} />}
     </Screen>
   );
 }

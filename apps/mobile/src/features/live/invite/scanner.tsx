@@ -20,7 +20,13 @@ async function openCamera(): Promise<boolean> {
   return granted;
 }
 
-export function Scanner({ onScan }: { onScan: (code: string) => void }): ReactNode {
+interface Props {
+  onScan: (code: string) => void;
+  /** Shown when the camera cannot be used. */
+  fallback: ReactNode;
+}
+
+export function Scanner({ onScan, fallback }: Props): ReactNode {
   const [usable, setUsable] = useState<boolean>();
   const [sawOtherCode, setSawOtherCode] = useState(false);
 
@@ -37,9 +43,12 @@ export function Scanner({ onScan }: { onScan: (code: string) => void }): ReactNo
   if (usable === undefined) return <Spinner label="Opening the camera" />;
   if (!usable) {
     return (
-      <Note icon={CameraOff} action={OPEN_SETTINGS}>
-        I can’t use the camera. You can type the code instead.
-      </Note>
+      <>
+        {fallback}
+        <Note icon={CameraOff} action={OPEN_SETTINGS}>
+          I can’t use the camera. You can type the code instead.
+        </Note>
+      </>
     );
   }
   return (

@@ -7,9 +7,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRecords } from '@/store/use-records';
 import { Badge } from '@/ui/badge';
+import { useLayout } from '@/ui/layout';
 import { Medallion } from '@/ui/medallion';
-import { Row } from '@/ui/row';
+import { Row, type RowProps } from '@/ui/row';
 import { RowGroup } from '@/ui/row-group';
+import { Inline } from '@/ui/stack';
+import { Text } from '@/ui/text';
 
 interface Props {
   role: Role;
@@ -27,21 +30,35 @@ const PRESENCE: Record<Partner['status'], ReactNode> = {
 export function People({ role, partner, action }: Props): ReactNode {
   const displayName = useRecords(({ profile }) => profile?.displayName);
   const [mine, hers] = role === 'host' ? ['Host', 'Guest'] : ['Guest', 'Host'];
+  const { cramped } = useLayout();
+
+  /** Beside a name on a narrow line, the badge would break it in two. */
+  function standing(part: string, status: Partner['status']): Pick<RowProps, 'detail' | 'value'> {
+    if (!cramped) return { detail: part, value: PRESENCE[status] };
+    const detail = (
+      <Inline wrap gap={8}>
+        <Text variant="small" color="muted">
+          {part}
+        </Text>
+        {PRESENCE[status]}
+      </Inline>
+    );
+    return { detail };
+  }
+
   return (
     <RowGroup>
       <Row
         leading={<Medallion of={displayName ?? User} size={44} />}
         title="You"
-        detail={mine}
-        value={PRESENCE.active}
+        {...standing(mine, 'active')}
       />
       <View aria-live="polite">
         {partner ? (
           <Row
             leading={<Medallion of={partner.displayName} tone="yoga" size={44} />}
             title={partner.displayName}
-            detail={hers}
-            value={PRESENCE[partner.status]}
+            {...standing(hers, partner.status)}
             action={action}
           />
         ) : (

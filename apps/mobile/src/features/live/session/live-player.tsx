@@ -38,7 +38,7 @@ export function LivePlayer({ seat, playback, controls, onEase, onSolo, onClose }
       onStopSigns={controls.pause}
       header={<PartnerPill seat={seat} />}
       overlay={
-        <Inline gap={8} align="flex-start">
+        <Inline gap={8} align="flex-start" style={styles.overlay}>
           <ReactionBubble client={client} />
           {playback.timeline && (
             <MoveButtons
@@ -69,4 +69,7 @@ export function LivePlayer({ seat, playback, controls, onEase, onSolo, onClose }
   );
 }
 
-const styles = StyleSheet.create({ pause: { position: 'absolute', top: 0, right: 0 } });
+const styles = StyleSheet.create({
+  overlay: { flexShrink: 1 },
+  pause: { position: 'absolute', top: 0, right: 0 },
+});

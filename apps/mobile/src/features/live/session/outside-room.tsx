@@ -47,11 +47,17 @@ export function OutsideRoom({ client, sessionId, onEnterAgain }: Props): ReactNo
       </Screen>
     );
   }
+
+  const action = wayOn();
   return (
     <Screen narrow back title="Train with a friend">
       {over ? (
-        <EmptyState icon={DoorClosed} title={WHY_OVER[over]} action={wayOn()}>
-          <Button variant="secondary" label="Go to Today" onPress={() => router.dismissTo('/')} />
+        <EmptyState icon={DoorClosed} title={WHY_OVER[over]} action={action}>
+          <Button
+            variant={action ? 'secondary' : 'primary'}
+            label="Go to Today"
+            onPress={() => router.dismissTo('/')}
+          />
         </EmptyState>
       ) : (
         <>

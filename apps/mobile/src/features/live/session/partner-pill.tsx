@@ -23,8 +23,13 @@ export function PartnerPill({ seat: { client, role, sessionId } }: { seat: Seat 
   const inTouch = useStore(client.state, ({ link, over }) => link !== 'lost' && !over);
   const [removing, setRemoving] = useState(false);
   const colors = useColors();
-  const { cramped } = useLayout();
-  const pill = [styles.pill, cramped && styles.wordsOnly, { backgroundColor: colors.card }];
+  const { cramped, landscape, largeText } = useLayout();
+  const pill = [
+    styles.pill,
+    cramped && styles.wordsOnly,
+    largeText && styles.stacked,
+    { backgroundColor: colors.card },
+  ];
   if (!partner) return <Text variant="strong">Invite code {code}</Text>;
 
   const name = partner.displayName;
@@ -35,7 +40,7 @@ export function PartnerPill({ seat: { client, role, sessionId } }: { seat: Seat 
       <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.name}>
         {name}
       </Text>
-      <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+      {!largeText && <View style={[styles.dot, { backgroundColor: colors[color] }]} />}
       <Text variant="label" color={color} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
@@ -43,7 +48,7 @@ export function PartnerPill({ seat: { client, role, sessionId } }: { seat: Seat 
   );
 
   return (
-    <View role="status" aria-label={`${name}: ${label}`} style={styles.frame}>
+    <View role="status" aria-label={`${name}: ${label}`} style={[styles.frame, landscape && styles.inPanel]}>
       {role === 'host' ? (
         <Touchable
           accessibilityHint="Removes her from the session"
@@ -64,6 +69,7 @@ export function PartnerPill({ seat: { client, role, sessionId } }: { seat: Seat 
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', maxWidth: '100%' },
+  inPanel: { marginBottom: 8 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -74,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   wordsOnly: { paddingLeft: 12, paddingRight: 12 },
-  name: { flexShrink: 1 },
+  stacked: { flexDirection: 'column', gap: 0, paddingVertical: 2 },
+  name: { flexShrink: 1, maxWidth: '100%' },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
 });

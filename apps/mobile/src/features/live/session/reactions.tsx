@@ -65,11 +65,11 @@ export function ReactionBubble({ client }: { client: RoomClient }): ReactNode {
   const hasFaded = useHasLasted(reaction, SHOWN_MS);
 
   return (
-    <View aria-live="polite">
+    <View aria-live="polite" style={styles.shrinks}>
       {reaction && !hasFaded && (
         <Surface radius="panel" padding={12} gap={8} style={styles.bubble}>
           <Icon glyph={LOOKS[reaction.emoji].icon} />
-          <Text variant="label" style={styles.words}>
+          <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.shrinks}>
             {reaction.isOwn ? 'You' : name}: {LOOKS[reaction.emoji].label}
           </Text>
         </Surface>
@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     boxShadow: '0 4px 16px rgba(20,33,31,0.12)',
   },
-  words: { flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
 });
