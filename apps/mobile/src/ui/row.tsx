@@ -21,6 +21,9 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   danger?: boolean;
 }
 
+/** With less, at normal text size, large text puts the action on a line of its own. */
+const LEAST_WORDS_WIDTH = 90;
+
 export function Row({
   title,
   detail,
@@ -34,7 +37,7 @@ export function Row({
   ...touch
 }: RowProps): ReactNode {
   const ink = danger ? 'danger' : touch.disabled ? 'muted' : 'ink';
-  const { cramped, largeText } = useLayout();
+  const { cramped, largeText, fontScale } = useLayout();
   const isValueBeneath = cramped && typeof value === 'string';
   const content = (
     <>
@@ -54,14 +57,15 @@ export function Row({
       {chevron && <Icon glyph={ChevronRight} size={18} color="muted" />}
     </>
   );
+  const rowStyle = [styles.row, largeText && { flexBasis: LEAST_WORDS_WIDTH * fontScale }];
   return (
-    <Inline gap={4} style={style}>
+    <Inline gap={4} wrap={largeText} style={style}>
       {touch.onPress || touch.onLongPress ? (
-        <Touchable style={styles.row} {...touch}>
+        <Touchable style={rowStyle} {...touch}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View style={rowStyle}>{content}</View>
       )}
       {action}
     </Inline>

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDTH } from './tokens';
 
+const MARGIN = 12;
+
 /** Floats a Note over whichever screen she is on. */
 export function TopBanner({ children }: { children: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets();
@@ -14,7 +16,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignSelf: 'center',
     width: '100%',
-    maxWidth: WIDTH.column,
-    paddingHorizontal: 12,
+    maxWidth: WIDTH.column + 2 * MARGIN,
+    paddingHorizontal: MARGIN,
   },
 });
