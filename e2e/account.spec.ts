@@ -1,10 +1,12 @@
 import { aLog } from '@coach/core/test/records';
-import { becomeTrainee, press, signIn } from './support/live';
+import type { Page } from '@playwright/test';
+import { openTab, press } from './support/controls';
+import { becomeTrainee, signIn } from './support/live';
 import { readRecords } from './support/records';
 import { expect, test } from './support/test';
 
-const signInRow = (page) => page.getByRole('button', { name: /^Sign in To train/ });
-const linkedAccount = async (page) => (await readRecords(page)).profile.accountId;
+const signInRow = (page: Page) => page.getByRole('button', { name: /^Sign in To train/ });
+const linkedAccount = async (page: Page) => (await readRecords(page)).profile!.accountId;
 
 test.beforeEach(async ({ page }) => {
   await becomeTrainee(page, 'Hana', { logs: [aLog()] });
@@ -57,6 +59,6 @@ test('a server that is down gives "Sign-in unavailable", and solo use goes on', 
   await expect(page.getByText('Sign-in unavailable')).toBeVisible();
 
   await press(page, 'Close');
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await openTab(page, 'Progress');
   await expect(page.getByText('Steady Strength')).toBeVisible();
 });

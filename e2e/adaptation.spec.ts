@@ -2,6 +2,7 @@ import { shippedCatalogue } from '@coach/core/test/media';
 import { aLogFor, aSchedule, workoutDays } from '@coach/core/test/plans';
 import { aProfile } from '@coach/core/test/records';
 import type { Page } from '@playwright/test';
+import { press } from './support/controls';
 import { dayCards, storedSchedule } from './support/plan';
 import { readRecords, seedRecords } from './support/records';
 import { expect, test } from './support/test';
@@ -75,7 +76,7 @@ test('at midnight with the app open the day is missed, and she can make it up or
   await expect(page.getByText('Tuesday 5 January')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Monday: Missed' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Skip', exact: true }).click();
+  await press(page, 'Skip');
   await expect(page.getByRole('progressbar', { name: '0 of 3 workouts done' })).toBeVisible();
 
   await page.clock.fastForward(DAY_MS);

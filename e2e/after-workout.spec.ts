@@ -1,8 +1,8 @@
-import { planRequest } from '@coach/core/plan/request';
-import { templatePlan } from '@coach/core/plan/template';
 import { shippedCatalogue } from '@coach/core/test/media';
+import { aSchedule } from '@coach/core/test/plans';
 import { aProfile } from '@coach/core/test/records';
 import { shippedWorkout } from '@coach/core/test/workouts';
+import { press } from './support/controls';
 import { readRecords, seedRecords } from './support/records';
 import { expect, test } from './support/test';
 
@@ -10,12 +10,8 @@ test('a new workout waits for an unlogged one, which counts for today only if sh
   page,
 }) => {
   const [date, startedAt] = ['2027-01-11', '2027-01-11T12:00:00.000Z'];
-  const catalogue = shippedCatalogue();
   const profile = aProfile();
-  const schedule = templatePlan(planRequest(profile, date, catalogue), catalogue, {
-    id: 'plan',
-    createdAt: startedAt,
-  });
+  const schedule = aSchedule(shippedCatalogue(), profile, date);
   const extra = shippedWorkout('yoga', 10);
   const checkpoint = {
     id: 'extra',
@@ -30,7 +26,7 @@ test('a new workout waits for an unlogged one, which counts for today only if sh
   await seedRecords(page, { profile, plans: [schedule], checkpoint });
 
   await page.goto('/');
-  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await press(page, 'Start');
   await page.getByRole('button', { name: 'Log it' }).click();
   await expect(page.getByRole('radio', { name: 'Yes, completed' }), 'half of it was played').toBeChecked();
   await page.getByRole('radio', { name: /^4/ }).click();

@@ -1,18 +1,14 @@
 import { aLog, aProfile } from '@coach/core/test/records';
 import { readRecords, seedRecords } from './support/records';
 import { expect, test } from './support/test';
+import { crashLibrary } from './support/trouble';
 
 test('a screen that fails offers a way on, and her records stay', async ({ page }) => {
   const hers = { profile: aProfile(), logs: [aLog()] };
   const errorScreen = page.getByRole('heading', { name: 'Something went wrong' });
   await seedRecords(page, hers);
   await page.goto('/library');
-  const search = page.getByRole('searchbox').or(page.getByRole('textbox'));
-  await search.focus();
-
-  // Searching needs this, and nothing on Today does.
-  await page.evaluate(() => Reflect.deleteProperty(String.prototype, 'normalize'));
-  await search.fill('pilâtes');
+  await crashLibrary(page);
   await expect(errorScreen).toBeVisible();
 
   await page.getByRole('button', { name: 'Go to Today' }).click();

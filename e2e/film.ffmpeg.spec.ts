@@ -5,10 +5,11 @@ import { join } from 'node:path';
 import { MEDIA_DIR, shippedCatalogue } from '@coach/core/test/media';
 import { aSchedule, PLAN_START, workoutDays } from '@coach/core/test/plans';
 import { aProfile } from '@coach/core/test/records';
-import { startBackend } from '../apps/server/test/backend';
+import { button, press } from './support/controls';
 import { dayCards, storedSchedule } from './support/plan';
 import { expectPlaying, pictureOf, saveWorkout, seekTo, storedMedia, waitForMedia } from './support/player';
 import { seedRecords } from './support/records';
+import { startServer } from './support/server';
 import { test as base, expect } from './support/test';
 
 const FILM_ID = 'filmed-by-the-lake';
@@ -23,7 +24,7 @@ const test = base.extend<{ media: string }>({
     rmSync(folder, { recursive: true });
   },
   baseURL: async ({ media }, provide) => {
-    const server = await startBackend({ MEDIA_DIR: media, WEB_DIR: process.env.WEB_DIR });
+    const server = await startServer({ MEDIA_DIR: media });
     await provide(server.url);
     await server.stop();
   },
@@ -49,7 +50,6 @@ test('a filmed video goes from its file to the Player, is downloaded, and is wit
   context,
   media,
 }, info) => {
-  const button = (name: string) => page.getByRole('button', { name, exact: true });
   const storedFilms = async () => (await storedMedia(page)).filter((path) => path.startsWith('films/'));
   await page.clock.setSystemTime(`${PLAN_START}T12:00:00Z`);
   await seedRecords(page, { profile: aProfile() });
@@ -67,41 +67,41 @@ test('a filmed video goes from its file to the Player, is downloaded, and is wit
 
   await test.step('it streams by Range, after a Retry if need be', async () => {
     await page.route(FILM_FILE, (route) => route.abort());
-    await button('Start').click();
+    await press(page, 'Start');
     await expect(page.getByText("Couldn't load video")).toBeVisible();
     await page.unrouteAll();
     const streaming = page.waitForResponse(FILM_FILE);
-    await button('Retry').click();
+    await press(page, 'Retry');
     expect((await streaming).status()).toBe(206);
     await expectPlaying(page);
     const picture = await pictureOf(page);
     await expect.poll(() => pictureOf(page)).not.toBe(picture);
-    await expect(button('Show controls')).toBeVisible();
+    await expect(button(page, 'Show controls')).toBeVisible();
     await page.keyboard.press('Escape');
-    await button('Leave without saving').click();
+    await press(page, 'Leave without saving');
   });
 
   await test.step('a download can be cancelled, retried and removed', async () => {
     await page.goto(`/video#${FILM_ID}`);
     await page.route(FILM_FILE, () => {});
-    await button('Download').click();
-    await button('Cancel').click();
+    await press(page, 'Download');
+    await press(page, 'Cancel');
     await page.route(FILM_FILE, (route) => route.abort());
-    await button('Download').click();
+    await press(page, 'Download');
     await expect(page.getByText('The download stopped.')).toBeVisible();
     await page.unrouteAll();
-    await button('Retry').click();
-    await button('Remove download').click();
+    await press(page, 'Retry');
+    await press(page, 'Remove download');
     await expect.poll(storedFilms).toEqual([]);
   });
 
   await test.step('once downloaded, it plays and is logged offline after a restart', async () => {
-    await button('Download').click();
+    await press(page, 'Download');
     await expect(page.getByText('Saved to play offline.')).toBeVisible();
     await page.reload();
-    await expect(button('Remove download')).toBeVisible();
+    await expect(button(page, 'Remove download')).toBeVisible();
     await context.setOffline(true);
-    await button('Start').click();
+    await press(page, 'Start');
     await expectPlaying(page);
     await page.keyboard.press('Space');
     await seekTo(page, 1);

@@ -1,6 +1,7 @@
 import { shippedCatalogue } from '@coach/core/test/media';
 import { aLog } from '@coach/core/test/records';
 import type { Locator, Page } from '@playwright/test';
+import { button, buttonWith } from './support/controls';
 import { becomeTrainee, expectPaused } from './support/live';
 import { test, workout } from './support/live-test';
 import { expectPlaying, videoTime } from './support/player';
@@ -47,8 +48,6 @@ async function use(control: Locator, key: 'Enter' | 'Space' = 'Enter') {
   await control.page().keyboard.press(key);
 }
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first();
-
 test('by keyboard alone she makes a plan and changes it, and a sheet gives the focus back', async ({
   page,
 }) => {
@@ -56,25 +55,25 @@ test('by keyboard alone she makes a plan and changes it, and a sheet gives the f
   await tabTo(page.getByRole('textbox', { name: 'Age' }));
   await page.keyboard.type('30');
   await use(page.getByRole('radio', { name: 'Beginner' }), 'Space');
-  await use(button(page, 'Continue'));
+  await use(buttonWith(page, 'Continue'));
   await expect(page.getByRole('main')).toBeFocused();
   await use(page.getByRole('radio', { name: 'Endurance' }));
-  await use(button(page, 'Continue'));
-  await use(button(page, 'Continue'), 'Space');
+  await use(buttonWith(page, 'Continue'));
+  await use(buttonWith(page, 'Continue'), 'Space');
   await use(page.getByRole('checkbox', { name: 'No jumping' }), 'Space');
-  await use(button(page, 'Generate my plan'));
+  await use(buttonWith(page, 'Generate my plan'));
 
-  const menu = button(page, /^Change /);
+  const menu = buttonWith(page, /^Change /);
   await use(menu);
   await expect(page.getByRole('dialog')).toBeVisible();
   for (let stops = 0; stops < 10; stops++) await tab(page);
   await page.keyboard.press('Escape');
   await expect(menu).toBeFocused();
   await use(menu);
-  await use(button(page, 'Make it a rest day'));
+  await use(buttonWith(page, 'Make it a rest day'));
 
   await use(page.getByRole('tab', { name: 'Settings' }));
-  await use(button(page, 'Units'));
+  await use(buttonWith(page, 'Units'));
   await use(page.getByRole('radio', { name: 'Pounds' }), 'Space');
   expect(await readRecords(page)).toMatchObject({
     profile: { fitnessLevel: 'beginner', goal: 'endurance' },
@@ -100,7 +99,7 @@ test('Tab goes through the Library in order, and Back returns to the card that s
   }
 
   await page.keyboard.press('Enter');
-  await use(button(page, 'Back'));
+  await use(buttonWith(page, 'Back'));
   await expect(cards.at(-1)!).toBeFocused();
 });
 
@@ -110,7 +109,7 @@ test.describe(() => {
   test('by keyboard alone she plays a workout, seeks, logs it and reads her charts', async ({ phoneOf }) => {
     const page = await phoneOf('Maya', { logs: [aLog()] });
     await page.goto(`/video#${workout.id}`);
-    await use(page.getByRole('button', { name: 'Start', exact: true }));
+    await use(button(page, 'Start'));
     await expectPlaying(page);
     await page.keyboard.press('Space');
     await expectPaused(page);
@@ -123,13 +122,13 @@ test.describe(() => {
     }
     await page.keyboard.press('Escape');
     await use(page.getByRole('radio', { name: '7 Hard' }), 'Space');
-    await use(button(page, 'Save workout'));
+    await use(buttonWith(page, 'Save workout'));
 
     await use(page.getByRole('tab', { name: 'Progress' }));
-    await use(button(page, 'Week by week'));
+    await use(buttonWith(page, 'Week by week'));
     await expect(page.getByRole('dialog')).toContainText('This week');
     await page.keyboard.press('Escape');
-    await use(button(page, 'Effort 7'));
-    await tabTo(button(page, 'Save changes'));
+    await use(buttonWith(page, 'Effort 7'));
+    await tabTo(buttonWith(page, 'Save changes'));
   });
 });

@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
-import { startBackend, type Backend } from '../apps/server/test/backend';
+import type { Backend } from '../apps/server/test/backend';
 import { createMediaStore, FILM } from '../apps/server/test/media-store';
+import { press } from './support/controls';
 import {
   becomeTrainee,
   expectInStep,
@@ -9,11 +10,11 @@ import {
   followInvite,
   openLobby,
   partnerStatus,
-  press,
   startTogether,
 } from './support/live';
 import { expectPlaying, saveWorkout, seekTo } from './support/player';
 import { readRecords } from './support/records';
+import { startServer } from './support/server';
 import { test as base, expect } from './support/test';
 
 const FOOTAGE = `-f lavfi -i testsrc=s=160x90:r=2 -f lavfi -i anullsrc=r=8000:cl=mono -t ${FILM.durationSec}`;
@@ -23,7 +24,7 @@ const test = base.extend<{ cinema: Backend }>({
   cinema: async ({}, provide) => {
     const media = await createMediaStore();
     execFileSync('ffmpeg', [...`${FOOTAGE} ${ENCODING}`.split(' '), join(media.dir, 'films/sunrise.mp4')]);
-    const server = await startBackend({ MEDIA_DIR: media.dir, WEB_DIR: process.env.WEB_DIR });
+    const server = await startServer({ MEDIA_DIR: media.dir });
     await provide(server);
     await Promise.all([server.stop(), media.remove()]);
   },

@@ -1,20 +1,15 @@
 import { cut } from '@coach/core/cut/cut';
 import { downloadOrder } from '@coach/core/playback/download-order';
+import { movesOf } from '@coach/core/playback/moment';
 import { sketchedPlan } from '@coach/core/test/records';
 import { PHONE } from './support/browser';
-import {
-  expectInStep,
-  expectPaused,
-  followInvite,
-  openLobby,
-  partnerStatus,
-  press,
-  signIn,
-} from './support/live';
+import { press } from './support/controls';
+import { expectInStep, expectPaused, followInvite, openLobby, partnerStatus, signIn } from './support/live';
 import { library, PREGNANT, test, workout } from './support/live-test';
 import { expectPlaying, saveWorkout, seekTo, videoTime, waitForMedia } from './support/player';
 import { readRecords } from './support/records';
 import { expect } from './support/test';
+import { holdRequests } from './support/trouble';
 
 test.use({ downloads: 'all' });
 test.slow();
@@ -45,14 +40,13 @@ test('acceptance 10: the guest pauses with the host at 1:00, and both log the wo
   await expect(partnerStatus(guest, 'Host: Paused')).toBeVisible();
 
   await test.step('each sees her own safe move in the same slot', async () => {
-    const { startSec, durationSec, swap } = cut(workout, library, { fit: PREGNANT }).segments.find(
-      (segment) => segment.kind === 'move' && segment.swap,
-    );
-    await seekTo(host, (startSec + durationSec / 3) / workout.durationSec);
-    await expect(host.getByRole('heading', { name: swap.from.name })).toBeVisible();
-    await expect(guest.getByRole('heading', { name: swap.to.name })).toBeVisible();
+    const slot = movesOf(cut(workout, library, { fit: PREGNANT })).find(({ swap }) => swap)!;
+    const { from, to } = slot.swap!;
+    await seekTo(host, (slot.startSec + slot.durationSec / 3) / workout.durationSec);
+    await expect(host.getByRole('heading', { name: from.name })).toBeVisible();
+    await expect(guest.getByRole('heading', { name: to.name })).toBeVisible();
     expect(String(guestSaid)).toContain('ping');
-    expect(String(guestSaid)).not.toMatch(new RegExp(`pregnant|${swap.to.id}`));
+    expect(String(guestSaid)).not.toMatch(new RegExp(`pregnant|${to.id}`));
   });
 
   await test.step('taps and reactions cross over, and she sees that hers went', async () => {
@@ -146,9 +140,7 @@ test('a guest who is still downloading holds nobody up, and starts only if she s
 }) => {
   async function slowGuest(name: string, code: string) {
     const page = await phoneOf(name);
-    let finishDownload;
-    const released = new Promise((resolve) => (finishDownload = resolve));
-    await page.route('**/media/clips/*', (route) => released.then(() => route.continue()));
+    const finishDownload = await holdRequests(page, '**/media/clips/*', (route) => route.continue());
     await followInvite(page, server.inbox, code);
     return { page, finishDownload };
   }
@@ -170,7 +162,7 @@ test('a guest who is still downloading holds nobody up, and starts only if she s
     downloadOrder(library).map(({ path }) => path),
   );
 
-  const newCode = (await host.getByText(/^Invite code /).textContent()).slice(-6);
+  const newCode = (await host.getByText(/^Invite code /).innerText()).slice(-6);
   const friend = await slowGuest('Friend', newCode);
   await seekTo(host, 0.5);
   friend.finishDownload();

@@ -1,18 +1,18 @@
 import type { Page } from '@playwright/test';
-import { startServerProcess } from '../apps/server/test/server-process';
 import { proxyTo } from '../apps/server/test/tcp-proxy';
+import { button, press } from './support/controls';
 import {
   expectInStep,
   expectPaused,
   followInvite,
   inviteCode,
   partnerStatus,
-  press,
   signIn,
   startTogether,
 } from './support/live';
 import { test, workout } from './support/live-test';
 import { expectPlaying, seekTo, videoTime } from './support/player';
+import { startAnotherProcess } from './support/server';
 import { expect } from './support/test';
 
 test.use({ downloads: 'all' });
@@ -23,7 +23,7 @@ async function tapWire(page: Page) {
   const wire = { sent: [] as string[], loses: [] as string[], lost: [] as string[] };
   await page.routeWebSocket(/\/rooms\//, (phone) => {
     const room = phone.connectToServer();
-    const typeOf = (text) => JSON.parse(text).type;
+    const typeOf = (text: string | Buffer): string => JSON.parse(String(text)).type;
     phone.onMessage((text) => {
       wire.sent.push(typeOf(text));
       if (!wire.loses.includes(typeOf(text))) room.send(text);
@@ -81,7 +81,7 @@ test('a session outlives lost messages, a dead connection and reloads', async ({
     await press(host, 'Pause');
     await expectPaused(guest);
     await host.reload();
-    await expect(host.getByRole('button', { name: 'Play', exact: true })).toBeVisible();
+    await expect(button(host, 'Play')).toBeVisible();
     await expect(partnerStatus(guest, 'Host: Paused')).toBeVisible();
   });
 
@@ -100,8 +100,8 @@ test('a session across two servers outlives the database going away and a killed
   server,
 }) => {
   const toDatabase = await proxyTo(server.database.url);
-  const settings = { DATABASE_URL: toDatabase.url, SMTP_URL: server.inbox.url, WEB_DIR: process.env.WEB_DIR };
-  let hostsServer = await startServerProcess(settings);
+  const settings = { DATABASE_URL: toDatabase.url, SMTP_URL: server.inbox.url };
+  let hostsServer = await startAnotherProcess(settings);
   try {
     const [host, guest] = [await phoneOf('Host'), await phoneOf('Guest')];
     await host.goto(`${hostsServer.url}/live/host#${workout.id}`);
@@ -122,7 +122,7 @@ test('a session across two servers outlives the database going away and a killed
     await expectPlaying(host);
     await tap();
     await press(host, 'Pause');
-    hostsServer = await startServerProcess({ ...settings, PORT: new URL(hostsServer.url).port });
+    hostsServer = await startAnotherProcess({ ...settings, PORT: new URL(hostsServer.url).port });
     await expectPaused(guest);
     await expectInStep(host, guest, 0.1);
     await expect(guest.getByRole('group', { name: 'Host: 2' })).toBeVisible();

@@ -1,18 +1,11 @@
 import { writeBackup } from '@coach/core/records/backup';
 import { aProfile, recordsWith } from '@coach/core/test/records';
 import type { Page } from '@playwright/test';
-import { chooseBackup, heading, press } from './support/controls';
+import { chooseBackup, heading, press, pressBrowserBack } from './support/controls';
 import { readRecords, seedRecords } from './support/records';
 import { expect, test } from './support/test';
 
 const age = (page: Page) => page.getByRole('textbox', { name: 'Age' });
-
-/** `page.goBack` would wait for a navigation that may never come. */
-async function pressBrowserBack(page: Page): Promise<void> {
-  const browser = await page.context().newCDPSession(page);
-  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
-  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
-}
 
 test('on a first visit the browser asks before its Back takes her off the site', async ({ page }) => {
   await page.goto('/');

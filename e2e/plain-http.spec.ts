@@ -1,8 +1,11 @@
 import { launchOptions } from './support/browser';
-import { followInvite, openLobby, press, startTogether } from './support/live';
+import { openTab, press } from './support/controls';
+import { followInvite, openLobby, startTogether } from './support/live';
 import { test as base, workout } from './support/live-test';
 import { onboard } from './support/onboarding';
+import { storedSchedule } from './support/plan';
 import { expectPlaying, saveWorkout, seekTo } from './support/player';
+import { serveLibraryOf, workoutWithId } from './support/small-library';
 import { expect } from './support/test';
 
 /** As a phone sees a laptop on the same Wi-Fi. Browsers trust localhost, and withhold much from any other name. */
@@ -22,15 +25,17 @@ test('over plain HTTP she makes a plan, does a workout, sees it in Progress and 
   await onboard(page);
   expect(await page.evaluate(() => isSecureContext)).toBe(false);
 
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await expect(page).toHaveURL('/plan');
+  await serveLibraryOf(page, workoutWithId((await storedSchedule(page)).days[0].videoId));
+  await page.goto('/');
   await press(page, 'Start');
   await expectPlaying(page);
   await seekTo(page, 1);
   await saveWorkout(page);
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await openTab(page, 'Progress');
   await expect(page.getByRole('group', { name: 'Workout: 1' })).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   const saving = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Back up' }).click();
   expect(await (await saving).failure()).toBeNull();

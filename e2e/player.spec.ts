@@ -8,6 +8,7 @@ import { STANDARD_FIT } from '@coach/core/profile/fit';
 import { aProfile } from '@coach/core/test/records';
 import { shippedWorkout } from '@coach/core/test/workouts';
 import type { Page } from '@playwright/test';
+import { button, press } from './support/controls';
 import { expectPlaying, pictureOf, seekTo, videoTime } from './support/player';
 import { readRecords, seedRecords, seedStorage } from './support/records';
 import { serveLibraryOf } from './support/small-library';
@@ -16,7 +17,6 @@ import { expect, test } from './support/test';
 test.use({ downloads: 'all' });
 
 const strength = shippedWorkout('strength', 10);
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const title = (page: Page) => page.getByRole('heading', { level: 1 });
 
 async function open(page: Page, workout: Workout) {
@@ -45,7 +45,7 @@ async function expectOnScreen(page: Page, timeline: Timeline) {
 test('Chromium agrees with the timeline of a 60-minute cut', async ({ page }) => {
   const { timeline } = await open(page, shippedWorkout('cardio', 60));
   await expectPlaying(page);
-  await button(page, 'Pause').click();
+  await press(page, 'Pause');
   expect(await page.locator('video').evaluate((video: HTMLVideoElement) => video.duration)).toBe(3600);
 
   for (const share of [0.96, 0.27, 0.61]) {
@@ -53,7 +53,7 @@ test('Chromium agrees with the timeline of a 60-minute cut', async ({ page }) =>
     expect(Math.abs((await videoTime(page)) - share * 3600)).toBeLessThan(15);
     await expectOnScreen(page, timeline);
   }
-  await button(page, 'Next move').click();
+  await press(page, 'Next move');
   await expectOnScreen(page, timeline);
 });
 
@@ -66,17 +66,17 @@ test('Easier carries on from the same place, and so does a killed app, with the 
     (segment) => segment.part === 'main' && segment.easier,
   )!;
   await expectPlaying(page);
-  await button(page, 'Pause').click();
+  await press(page, 'Pause');
   await seekTo(page, (startSec + 12) / timeline.durationSec);
   const leftAtSec = await videoTime(page);
 
   const file = await page.locator('video').getAttribute('src');
-  await button(page, 'Easier').click();
+  await press(page, 'Easier');
   await expect(page.locator('video')).not.toHaveAttribute('src', file!);
   await expect.poll(() => videoTime(page)).toBeCloseTo(leftAtSec, 1);
   await expectOnScreen(page, cut(strength, catalogue, { fit: STANDARD_FIT, easedMoves: [move.id] }));
 
-  await button(page, 'Play').click();
+  await press(page, 'Play');
   await expect
     .poll(async () => (await readRecords(page)).checkpoint?.positionSec)
     .toBeGreaterThan(leftAtSec + 2);
@@ -95,10 +95,10 @@ test('Easier carries on from the same place, and so does a killed app, with the 
         ),
       ),
   );
-  await button(relaunched, 'Resume').click();
+  await press(relaunched, 'Resume');
   expect(await firstSeek).toBeCloseTo(checkpoint!.positionSec, 0);
   await expectPlaying(relaunched);
-  await button(relaunched, 'Pause').click();
+  await press(relaunched, 'Pause');
   await seekTo(relaunched, leftAtSec / timeline.durationSec);
   await expect(relaunched.getByRole('main').getByText(easier!.name).first()).toBeVisible();
 });
@@ -111,7 +111,7 @@ test('a keyboard works the Player, and the coach speaks until she is muted', asy
   await expectPlaying(page);
   await expect.poll(() => said.join()).toContain(moves[0].move.name);
 
-  await button(page, 'Mute spoken cues').click();
+  await press(page, 'Mute spoken cues');
   await page.keyboard.press('Space');
   await expect(button(page, 'Play')).toBeVisible();
   said.length = 0;
@@ -129,7 +129,7 @@ test('a keyboard works the Player, and the coach speaks until she is muted', asy
 
   await page.keyboard.press('Escape');
   await expect(page.getByRole('radio', { name: 'Stopped early' })).toBeChecked();
-  await button(page, 'Back to workout').click();
+  await press(page, 'Back to workout');
   await expectPlaying(page);
 });
 
@@ -146,7 +146,7 @@ test('a failed load offers Retry, and an early Start shows the download', async 
 
   // The app also retries by itself, so the network returns only with her tap.
   await page.evaluate('addEventListener("pointerdown", () => networkReturns(), true)');
-  await button(page, 'Retry').click();
+  await press(page, 'Retry');
   await expect(page.getByRole('progressbar', { name: 'Downloading the moves' })).toBeVisible();
   answer!();
   await expectPlaying(page);
@@ -165,7 +165,7 @@ test('Start plays what was stitched while she read about it', async ({ page }) =
     };`);
   await page.goto(`/video#${strength.id}`);
   await expect.poll(() => page.evaluate('stitches')).toBe(1);
-  await button(page, 'Start').click();
+  await press(page, 'Start');
   await expectPlaying(page);
   expect(await page.evaluate('stitches')).toBe(1);
 });

@@ -1,4 +1,5 @@
-import { press, signIn } from './support/live';
+import { press } from './support/controls';
+import { signIn } from './support/live';
 import { expect, test } from './support/test';
 
 test('without a profile she reads the privacy page and deletes her account there', async ({

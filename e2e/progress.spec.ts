@@ -1,6 +1,7 @@
 import { addDays } from '@coach/core/calendar/date';
 import { aLog, aProfile } from '@coach/core/test/records';
 import type { Page } from '@playwright/test';
+import { openTab, press } from './support/controls';
 import { onboard } from './support/onboarding';
 import { readRecords, seedRecords } from './support/records';
 import { expect, test } from './support/test';
@@ -11,7 +12,7 @@ test.beforeEach(({ page }) => page.clock.install({ time: `${TODAY}T09:00:00Z` })
 
 test('a workout added afterwards makes its missed day done, until she deletes it', async ({ page }) => {
   await onboard(page);
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await openTab(page, 'Progress');
   await expect(page.getByText('Finish a workout to see charts.')).toBeVisible();
   await page.clock.fastForward('24:00:00');
   await expect(page.getByRole('group', { name: 'Completed: 0%' })).toBeVisible();
@@ -30,7 +31,7 @@ test('a workout added afterwards makes its missed day done, until she deletes it
 
   await page.getByRole('button', { name: 'Yesterday · 25 min · Effort 6' }).click();
   await page.getByRole('button', { name: 'Delete workout' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await press(page, 'Delete');
   await expect(page.getByRole('group', { name: 'Completed: 0%' })).toBeVisible();
   expect((await readRecords(page)).logs).toEqual([]);
 });
@@ -106,7 +107,7 @@ test.describe('the chart library, which comes after the first screen', () => {
     await page.goto('/');
     await (await fetching).finished();
     await context.setOffline(true);
-    await page.getByRole('tab', { name: 'Progress' }).click();
+    await openTab(page, 'Progress');
     await expect(chart(page).locator('path[d]').first()).toBeAttached();
   });
 
@@ -116,7 +117,7 @@ test.describe('the chart library, which comes after the first screen', () => {
     await page.goto('/');
     await failing;
     const askingAgain = page.waitForRequest(LIBRARY);
-    await page.getByRole('tab', { name: 'Progress' }).click();
+    await openTab(page, 'Progress');
     await askingAgain;
     await expect(chart(page).locator('circle')).toHaveCount(3);
   });

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { aLog, aProfile } from '@coach/core/test/records';
 import type { Page } from '@playwright/test';
 import storeV1 from '../packages/core/test/fixtures/store-v1.json' with { type: 'json' };
+import { chooseBackup, openTab, pressBrowserBack } from './support/controls';
 import { onboard } from './support/onboarding';
 import { readRecords, readStorage, seedRecords, seedStorage } from './support/records';
 import { expect, test } from './support/test';
@@ -10,16 +11,10 @@ const log = aLog({ date: '2027-01-04' });
 
 test.beforeEach(({ page }) => page.clock.install({ time: '2027-01-14T19:00:00Z' }));
 
-async function download(page: Page, button: string): Promise<Buffer> {
+async function download(page: Page, name: string): Promise<Buffer> {
   const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: button }).click();
+  await page.getByRole('button', { name }).click();
   return readFile(await (await downloading).path());
-}
-
-async function chooseBackup(page: Page, buffer: Buffer): Promise<void> {
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a backup' }).click();
-  await (await choosing).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
 }
 
 /** Uses up the browser's real quota, to the last character. */
@@ -33,13 +28,6 @@ function fillStorage(page: Page): Promise<void> {
       }
     }
   });
-}
-
-/** `page.goBack` would wait for a navigation that may never come. */
-async function pressBrowserBack(page: Page): Promise<void> {
-  const browser = await page.context().newCDPSession(page);
-  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
-  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
 }
 
 test('back up, delete all and restore brings every record back, and a bad file changes nothing', async ({
@@ -66,7 +54,7 @@ test('back up, delete all and restore brings every record back, and a bad file c
   await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
   expect(await readRecords(page)).toEqual(before);
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: 'Restore' }).click();
   await chooseBackup(page, backup);
   await page.getByRole('button', { name: 'Restore' }).click();

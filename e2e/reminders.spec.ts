@@ -2,6 +2,7 @@ import { NO_RECORDS } from '@coach/core/records/records';
 import { shippedCatalogue } from '@coach/core/test/media';
 import { aSchedule } from '@coach/core/test/plans';
 import { aLog, aProfile, aReminder } from '@coach/core/test/records';
+import { openTab, press } from './support/controls';
 import { setNotificationPermission, watchNotifications } from './support/notifications';
 import { onboard } from './support/onboarding';
 import { changeDay } from './support/plan';
@@ -37,7 +38,7 @@ test('she sets a time, sees it on Today, is reminded, and a tap opens Today', as
   await setNotificationPermission(page, 'granted');
   const shown = await watchNotifications(page);
   await onboard(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('switch', { name: 'Remind me' }).click();
   await page.getByRole('button', { name: 'Times 4 days, 18:00' }).click();
   await expect(page.getByText('only while the app is open')).toBeVisible();
@@ -60,7 +61,7 @@ test('a reminder moves with its workout, until she takes the days into her own h
   await changeDay(page, 'Tuesday 5 January', 'Make it a rest day');
   await changeDay(page, 'Monday 4 January', 'Move to another day');
   await page.getByRole('dialog').getByRole('button', { name: 'Wednesday 6 January' }).click();
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
   await page.getByRole('button', { name: 'Next reminder Wednesday, 18:00' }).click();
 
   await expect(page.getByRole('switch', { name: 'Follow my plan' })).toBeChecked();
@@ -92,7 +93,7 @@ test('acceptance 12: Delete all my data returns to Onboarding, and no reminders 
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Times' }).click();
   await expect(page.getByText('Next: Today, 18:00')).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await press(page, 'Back');
 
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Delete all my data' }).click();

@@ -1,4 +1,3 @@
-import { isWorkout } from '@coach/core/catalogue/video';
 import { shippedCatalogue } from '@coach/core/test/media';
 import { aLogFor, aSchedule, workoutDays } from '@coach/core/test/plans';
 import { aProfile } from '@coach/core/test/records';
@@ -6,20 +5,18 @@ import type { Page } from '@playwright/test';
 import { storedSchedule } from './support/plan';
 import { expectPlaying, saveWorkout } from './support/player';
 import { readRecords, seedRecords } from './support/records';
-import { serveLibraryOf } from './support/small-library';
+import { serveLibraryOf, workoutWithId } from './support/small-library';
 import { expect, test } from './support/test';
 
 test.use({ downloads: 'all' });
 
-const catalogue = shippedCatalogue();
 /** Her weeks run from Monday 4 January, with a workout on their first day and their last. */
 const profile = aProfile({ goal: 'endurance', daysPerWeek: 2, weekdays: [0, 1], minutesPerSession: 10 });
-const schedule = aSchedule(catalogue, profile);
+const schedule = aSchedule(shippedCatalogue(), profile);
 const days = workoutDays(schedule, 1);
 
 async function startWorkout(page: Page, time: string, { doneBefore = 0 } = {}) {
-  const [workout] = catalogue.videos.filter(isWorkout).filter(({ id }) => id === days[doneBefore].videoId);
-  await serveLibraryOf(page, workout);
+  await serveLibraryOf(page, workoutWithId(days[doneBefore].videoId));
   await page.clock.install({ time });
   await seedRecords(page, {
     profile,
@@ -61,18 +58,17 @@ test.describe('in Kolkata', () => {
 test.describe('in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 
-  test('a workout on Monday at 22:00 is still Monday’s in London', async ({ page, browser, watch }) => {
+  test('a workout on Monday at 22:00 is still Monday’s in London', async ({ page, newContext }) => {
     await startWorkout(page, '2027-01-04T22:00:00-08:00');
     await finishWorkout(page);
     await expect(page.getByText('Done for today')).toBeVisible();
 
-    const london = await watch(await browser.newContext({ timezoneId: 'Europe/London' }));
+    const london = await newContext({ timezoneId: 'Europe/London' });
     const landed = await london.newPage();
     await landed.clock.install({ time: '2027-01-05T19:00:00Z' });
     await seedRecords(landed, await readRecords(page));
     await landed.goto('/');
     await expect(landed.getByText('Tuesday 5 January')).toBeVisible();
     await expect(landed.getByRole('img', { name: 'Monday: Done' })).toBeVisible();
-    await london.close();
   });
 });

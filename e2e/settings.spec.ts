@@ -1,35 +1,33 @@
 import { aProfile } from '@coach/core/test/records';
+import { buttonWith, openTab, press } from './support/controls';
 import { signIn } from './support/live';
 import { onboard } from './support/onboarding';
 import { storedMedia } from './support/player';
 import { readRecords, seedRecords } from './support/records';
 import { expect, test } from './support/test';
 
-test.use({ downloads: 'stills' });
-
 test('a new name is just saved, a new goal brings the offer of a new plan, and a new limit holds', async ({
   page,
 }) => {
-  const press = (name: string) => page.getByRole('button', { name }).click();
   await onboard(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
 
-  await press('Profile');
+  await buttonWith(page, 'Profile').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Maya');
-  await press('Save');
+  await press(page, 'Save');
 
-  await press('Make it fit');
+  await buttonWith(page, 'Make it fit').click();
   await page.getByRole('checkbox', { name: 'Sensitive wrists' }).click();
-  await press('Back');
-  await press('Discard');
-  await press('Make it fit');
+  await press(page, 'Back');
+  await press(page, 'Discard');
+  await buttonWith(page, 'Make it fit').click();
   await page.getByRole('checkbox', { name: 'Sensitive knees' }).click();
-  await press('Save');
+  await press(page, 'Save');
 
-  await press('Profile');
+  await buttonWith(page, 'Profile').click();
   await page.getByRole('radio', { name: 'Endurance' }).click();
-  await press('Save');
-  await press('Make a new plan');
+  await press(page, 'Save');
+  await press(page, 'Make a new plan');
 
   await expect(page).toHaveURL('/plan');
   expect(await readRecords(page)).toMatchObject({
@@ -39,26 +37,30 @@ test('a new name is just saved, a new goal brings the offer of a new plan, and a
   });
 });
 
-test('offline, Delete all my data says that her account remains, and wipes her token and downloads', async ({
-  page,
-  context,
-  server,
-}) => {
-  await seedRecords(page, { profile: aProfile() });
-  await page.goto('/settings');
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  const email = await signIn(page, server.inbox);
-  await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
-  await expect.poll(() => storedMedia(page)).not.toEqual([]);
+test.describe(() => {
+  test.use({ downloads: 'stills' });
 
-  await context.setOffline(true);
-  await page.getByRole('button', { name: 'Delete all my data' }).click();
-  await expect(page.getByText('your account stays on the server')).toBeVisible();
-  await page.getByRole('button', { name: 'Delete my account first' }).click();
-  await expect(page.getByRole('alert')).toContainText('Your account was not deleted');
-  await page.getByRole('button', { name: 'Delete everything' }).click();
+  test('offline, Delete all my data says that her account remains, and wipes her token and downloads', async ({
+    page,
+    context,
+    server,
+  }) => {
+    await seedRecords(page, { profile: aProfile() });
+    await page.goto('/settings');
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    const email = await signIn(page, server.inbox);
+    await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
+    await expect.poll(() => storedMedia(page)).not.toEqual([]);
 
-  await expect(page).toHaveURL('/onboarding');
-  await expect.poll(() => storedMedia(page)).toEqual([]);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(email);
+    await context.setOffline(true);
+    await page.getByRole('button', { name: 'Delete all my data' }).click();
+    await expect(page.getByText('your account stays on the server')).toBeVisible();
+    await page.getByRole('button', { name: 'Delete my account first' }).click();
+    await expect(page.getByRole('alert')).toContainText('Your account was not deleted');
+    await page.getByRole('button', { name: 'Delete everything' }).click();
+
+    await expect(page).toHaveURL('/onboarding');
+    await expect.poll(() => storedMedia(page)).toEqual([]);
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(email);
+  });
 });

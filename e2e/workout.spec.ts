@@ -1,14 +1,14 @@
 import type { Catalogue } from '@coach/core/catalogue/catalogue';
-import type { Workout } from '@coach/core/catalogue/video';
 import { downloadOrder } from '@coach/core/playback/download-order';
 import { shippedCatalogue } from '@coach/core/test/media';
 import { aSchedule } from '@coach/core/test/plans';
 import { aProfile } from '@coach/core/test/records';
 import type { Page } from '@playwright/test';
+import { openTab, press } from './support/controls';
 import { onboard } from './support/onboarding';
 import { expectPlaying, pictureOf, saveWorkout, seekTo, waitForMedia } from './support/player';
 import { readRecords, seedRecords } from './support/records';
-import { serveLibraryOf } from './support/small-library';
+import { serveLibraryOf, workoutWithId } from './support/small-library';
 import { expect, test } from './support/test';
 
 test.use({ downloads: 'all' });
@@ -20,11 +20,9 @@ const shipped = shippedCatalogue();
 const filesOf = (catalogue: Catalogue) => downloadOrder(catalogue).map(({ path }) => path);
 const everyFile = filesOf(shipped);
 
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
-
 async function startToday(page: Page) {
   await openTab(page, 'Today');
-  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await press(page, 'Start');
   await expectPlaying(page);
 }
 
@@ -63,7 +61,7 @@ test('acceptance 4: a workout finished with effort 7 is done in the plan and sho
 
 test('a planned workout plays and is logged with the network off', async ({ page, context }) => {
   const schedule = aSchedule(shipped, aProfile(), TODAY);
-  const library = await serveLibraryOf(page, shipped.videoById.get(schedule.days[0].videoId!) as Workout);
+  const library = await serveLibraryOf(page, workoutWithId(schedule.days[0].videoId));
   await page.clock.setSystemTime(MIDDAY);
   await seedRecords(page, { profile: aProfile(), plans: [schedule] });
   await page.goto('/');

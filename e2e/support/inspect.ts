@@ -2,7 +2,10 @@ import { join } from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import { PHONE } from './browser';
+import { buttonWith, press } from './controls';
 import { layoutFaults } from './layout-faults';
+
+declare const window: { axe: typeof axe };
 
 interface Display {
   width: number;
@@ -66,4 +69,11 @@ export async function inspect(name: string, landmark: Locator): Promise<void> {
   }
   await showOn(page, PHONE.viewport);
   expect.soft([...faults], name).toEqual([]);
+}
+
+/** Opens a sheet, checks it and closes it. */
+export async function inspectSheet(page: Page, name: string, opener: string | RegExp): Promise<void> {
+  await buttonWith(page, opener).click();
+  await inspect(name, page.getByRole('dialog'));
+  await press(page, 'Close');
 }

@@ -9,15 +9,20 @@ export function layoutFaults(): string[] {
     (element) => element.checkVisibility() && !element.closest('[inert], svg'),
   );
   const scrolls = (element: Element) => /auto|scroll/.test(getComputedStyle(element).overflowY);
+  const canScrollTo = ({ parentElement: parent }: Element): boolean =>
+    parent !== null && (scrolls(parent) || canScrollTo(parent));
 
   function controlFaults(element: HTMLElement): string[] {
     const isNative = element.matches('button, input, textarea');
     const isCustom = element.matches('[tabindex="0"]:not([role="presentation"])') && !scrolls(element);
     if (!isNative && !isCustom) return [];
-    const { width, height } = element.getBoundingClientRect();
+    const { width, height, left, right, bottom } = element.getBoundingClientRect();
     const name = element.ariaLabel || element.textContent;
     if (!name) return [`${element.outerHTML.slice(0, 80)} has no name`];
     if (!isNative && !element.role) return [`"${name}" has no role`];
+    const isBeside = left < -ROUNDING || right > innerWidth + ROUNDING;
+    const isBelow = bottom > innerHeight + ROUNDING && !canScrollTo(element);
+    if (isBeside || isBelow) return [`"${name}" is outside the window`];
     return Math.min(width, height) < TOUCH_TARGET - 0.01 ? [`"${name}" is ${width} by ${height}`] : [];
   }
 

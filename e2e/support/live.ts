@@ -3,14 +3,11 @@ import { aProfile } from '@coach/core/test/records';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { newEmail } from '../../apps/server/test/client';
 import type { Inbox } from '../../apps/server/test/inbox';
-import { expectPlaying, videoTime } from './player';
+import { button, press } from './controls';
+import { DOWNLOAD_MS, expectPlaying, videoTime } from './player';
 import { seedRecords } from './records';
 
-/** A live workout waits for the whole download, which takes a while on a busy machine. */
-const DOWNLOAD = { timeout: 90_000 };
-
-export const press = (page: Page, name: string): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).click();
+export { press };
 
 /** Gives her a profile, as if she had been through Onboarding. */
 export function becomeTrainee(page: Page, displayName: string, more: Partial<Records> = {}): Promise<void> {
@@ -43,8 +40,23 @@ export async function followInvite(guest: Page, inbox: Inbox, code: string): Pro
   return signIn(guest, inbox);
 }
 
+/** Gives her browser a camera that sees this picture. */
+export async function pointCameraAt(page: Page, picture: Buffer): Promise<void> {
+  await page.evaluate(
+    (bytes) => {
+      navigator.mediaDevices.getUserMedia = async () => {
+        const seen = await createImageBitmap(new Blob([Uint8Array.from(bytes)]));
+        const canvas = Object.assign(document.createElement('canvas'), { width: 492, height: 492 });
+        setInterval(() => canvas.getContext('2d')!.drawImage(seen, 0, 0, 492, 492), 100);
+        return canvas.captureStream();
+      };
+    },
+    [...picture],
+  );
+}
+
 export async function startTogether(host: Page, guest: Page): Promise<void> {
-  await host.getByRole('button', { name: 'Start together' }).click(DOWNLOAD);
+  await button(host, 'Start together').click({ timeout: DOWNLOAD_MS });
   await Promise.all([expectPlaying(host), expectPlaying(guest)]);
 }
 

@@ -1,28 +1,19 @@
 import type { Page } from '@playwright/test';
+import { press } from './controls';
 
-export interface Answers {
+interface Answers {
   age?: number;
   level?: string;
   goal?: string;
   days?: number;
   minutes?: number;
-  name?: string;
   /** The equipment and limits to tick, by their labels. */
   fit?: string[];
 }
 
 /** Answers all four steps and presses Generate. Opens the app first unless the page is already on it. */
 export async function onboard(page: Page, answers: Answers = {}): Promise<void> {
-  const {
-    age = 30,
-    level = 'Intermediate',
-    goal = 'Toning',
-    days = 4,
-    minutes = 30,
-    name,
-    fit = [],
-  } = answers;
-  const press = (button: string) => page.getByRole('button', { name: button }).click();
+  const { age = 30, level = 'Intermediate', goal = 'Toning', days = 4, minutes = 30, fit = [] } = answers;
   const choose = (group: string, option: string | number) =>
     page
       .getByRole('radiogroup', { name: group })
@@ -31,14 +22,13 @@ export async function onboard(page: Page, answers: Answers = {}): Promise<void> 
 
   if (page.url() === 'about:blank') await page.goto('/');
   await page.getByRole('textbox', { name: 'Age' }).fill(String(age));
-  if (name) await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await choose('Fitness level', level);
-  await press('Continue');
+  await press(page, 'Continue');
   await choose('Goal', goal);
-  await press('Continue');
+  await press(page, 'Continue');
   await choose('Days per week', days);
   await choose('Minutes per session', minutes);
-  await press('Continue');
+  await press(page, 'Continue');
   for (const label of fit) await page.getByRole('checkbox', { name: label }).check();
-  await press('Generate my plan');
+  await press(page, 'Generate my plan');
 }

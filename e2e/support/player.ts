@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** The first play waits for the clips to download, which takes a while on a busy machine. */
-const DOWNLOAD_MS = 90_000;
+export const DOWNLOAD_MS = 90_000;
 
 const videoOf = (page: Page): Locator => page.locator('video');
 

@@ -1,5 +1,5 @@
 import { openCatalogue, type Catalogue, type CatalogueData } from '@coach/core/catalogue/catalogue';
-import type { Workout } from '@coach/core/catalogue/video';
+import { isWorkout, type Workout } from '@coach/core/catalogue/video';
 import { cut } from '@coach/core/cut/cut';
 import { STANDARD_FIT } from '@coach/core/profile/fit';
 import { shippedCatalogue } from '@coach/core/test/media';
@@ -13,6 +13,9 @@ export function libraryOf(workout: Workout): CatalogueData {
   const moves = new Set(segments.flatMap(({ move, easier }) => (easier ? [move, easier] : [move])));
   return { videos: [workout], moves: [...moves], rests: shipped.rests };
 }
+
+export const workoutWithId = (id: string | undefined): Workout =>
+  shipped.videos.filter(isWorkout).find((video) => video.id === id)!;
 
 /** Its clips still come from the real server. */
 export async function serveLibraryOf(page: Page, workout: Workout): Promise<Catalogue> {

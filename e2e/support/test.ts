@@ -1,6 +1,6 @@
-import { test as base, expect, type BrowserContext } from '@playwright/test';
-import { startBackend, type Backend } from '../../apps/server/test/backend';
-import { BUILT } from '../../apps/server/test/server-process';
+import { test as base, expect, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
+import type { Backend } from '../../apps/server/test/backend';
+import { startServer } from './server';
 
 export { expect };
 
@@ -10,16 +10,15 @@ interface Fixtures {
   /** How far the background download gets. It costs more than most tests do, so each asks for what it needs. */
   downloads: keyof typeof HELD_BACK;
   /** Opens another woman's browser. */
-  newContext: () => Promise<BrowserContext>;
+  newContext: (options?: BrowserContextOptions) => Promise<BrowserContext>;
+  /** Holds back its downloads, and fails the test on an uncaught error in any of its pages. */
   watch: (context: BrowserContext) => Promise<BrowserContext>;
 }
 
 export const test = base.extend<Fixtures, { server: Backend }>({
   server: [
     async ({}, provide) => {
-      // What `npm run build` made, unless WEB_DIR names another export: then the server runs from source.
-      const WEB_DIR = process.env.WEB_DIR;
-      const server = await (WEB_DIR ? startBackend({ WEB_DIR }) : startBackend({}, BUILT));
+      const server = await startServer();
       await provide(server);
       await server.stop();
     },
@@ -42,8 +41,8 @@ export const test = base.extend<Fixtures, { server: Backend }>({
 
   newContext: async ({ browser, watch }, provide) => {
     const opened: BrowserContext[] = [];
-    await provide(async () => {
-      const context = await browser.newContext();
+    await provide(async (options) => {
+      const context = await browser.newContext(options);
       opened.push(context);
       return watch(context);
     });
