@@ -105,6 +105,8 @@ test('accessible, with nothing clipped: the Library', async ({ page, context }) 
   await press(page, 'Back');
   await context.setOffline(true);
   await inspect('library-offline', heading(page, 'No workouts match'));
+  await press(page, 'Clear filters');
+  await inspect('library-nothing-saved', heading(page, 'Nothing is saved yet'));
   await press(page, 'Favourites');
   await inspect('library-favourites', buttonWith(page, 'Remove'));
   await buttonWith(page, 'Remove').click();
@@ -177,6 +179,9 @@ test('accessible, with nothing clipped: empty screens and a filmed video', async
   await page.getByRole('link', { name: aFilm().title }).click();
   await inspect('film', buttonWith(page, 'Download'));
   const failFilm = await holdRequests(page, `**${aFilm().streamUrl}`, (route) => route.abort());
+  await press(page, 'Download');
+  await inspect('film-download', page.getByRole('progressbar', { name: 'Downloading' }));
+  await press(page, 'Cancel');
   await press(page, 'Start');
   await inspect('film-player', page.getByRole('slider'));
   failFilm();

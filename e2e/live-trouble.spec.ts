@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { proxyTo } from '../apps/server/test/tcp-proxy';
 import { button, press } from './support/controls';
+import { inspect } from './support/inspect';
 import {
   expectInStep,
   expectPaused,
@@ -118,7 +119,7 @@ test('a session across two servers outlives the database going away and a killed
     await expect(guest.getByRole('group', { name: 'Host: 1' })).toBeVisible();
 
     await hostsServer.stop('SIGKILL');
-    await expect(host.getByText('Connection lost')).toBeVisible();
+    await inspect('live-connection-lost', host.getByText('Connection lost'));
     await expectPlaying(host);
     await tap();
     await press(host, 'Pause');
