@@ -17,7 +17,7 @@ const MODULES = [
 function project(platform) {
   const caller = { name: 'metro', bundler: 'jest', platform };
   const plugins = ['@babel/plugin-transform-dynamic-import'];
-  const babel = ['babel-jest', { presets: ['babel-preset-expo'], plugins, caller }];
+  const babel = ['babel-jest', { plugins, caller }];
   return {
     preset: `jest-expo/${platform}`,
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
@@ -35,7 +35,7 @@ function project(platform) {
 const nativeConfig = {
   displayName: 'Config',
   roots: ['<rootDir>/plugins'],
-  transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transform: { '\\.ts$': 'babel-jest' },
 };
 
 // Expo's own fetch is native code. Without it the tests have Node's.
