@@ -1,13 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { onReturn } from '@/services/on-return';
 import { useServices, type Services } from '@/services/services';
+import { whenIdle } from '@/ui/when-idle';
 import { downloadStore } from './downloads';
-import { openMedia, stopSync, syncAfresh, syncMedia } from './sync';
+import { stopSync, syncAfresh, syncMedia } from './sync';
 
 const FIRST_RETRY_MS = 3000;
 const SLOWEST_RETRY_MS = 300_000;
 
-/** Syncs now and whenever it may help, until the returned function is called. */
+/** Syncs once the first screen is up and whenever it may help, until the returned function is called. */
 function keepInSync(services: Services): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const sync = (): void => void syncMedia(services);
@@ -20,9 +21,10 @@ function keepInSync(services: Services): () => void {
     if (failures > 0)
       timer = setTimeout(sync, Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), SLOWEST_RETRY_MS));
   });
-  sync();
+  const callOff = whenIdle(sync);
 
   return () => {
+    callOff();
     stopWatchingReturns();
     stopWatchingDownloads();
     clearTimeout(timer);
@@ -30,16 +32,8 @@ function keepInSync(services: Services): () => void {
   };
 }
 
-/** Keeps the catalogue, stills and clips up to date. True once what the device already holds has been read. */
-export function useMediaSync(): boolean {
+/** Keeps the catalogue, stills and clips up to date. Mounted once, after `openMedia`. */
+export function useMediaSync(): void {
   const services = useServices();
-  const [isOpen, setIsOpen] = useState(false);
-
-  useEffect(() => {
-    void openMedia(services).then(() => setIsOpen(true));
-  }, [services]);
-
-  useEffect(() => (isOpen ? keepInSync(services) : undefined), [isOpen, services]);
-
-  return isOpen;
+  useEffect(() => keepInSync(services), [services]);
 }

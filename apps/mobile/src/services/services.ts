@@ -27,6 +27,6 @@ export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
   const services = use(ServicesContext);
-  if (!services) throw new Error('useServices needs <App> above it');
+  if (!services) throw new Error('useServices needs the services that `launch` hands in');
   return services;
 }

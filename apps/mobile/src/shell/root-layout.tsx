@@ -4,22 +4,20 @@ import { useEffect, type ReactNode } from 'react';
 import { AccountProvider } from '@/account/account-provider';
 import { useMediaSync } from '@/media/use-media-sync';
 import { RecordsProvider } from '@/store/records-provider';
-import { useFontsSettled } from '@/ui/fonts';
 import { MotionRoot } from '@/ui/motion';
 import { ToastHost } from '@/ui/toast';
 import { ScreenError } from './error-screen';
+import { useIsPrepared } from './preparation';
 import { Themed } from './themed';
 
 export function RootLayout(): ReactNode {
-  const fontsSettled = useFontsSettled();
-  const mediaOpen = useMediaSync();
-  const ready = fontsSettled && mediaOpen;
+  return useIsPrepared() && <RootStack />;
+}
 
-  useEffect(() => {
-    if (ready) hideSplash();
-  }, [ready]);
+function RootStack(): ReactNode {
+  useMediaSync();
+  useEffect(() => hideSplash(), []);
 
-  if (!ready) return null;
   return (
     <MotionRoot>
       <Themed>

@@ -2,10 +2,12 @@ import { useEffect, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { MotionLibraries } from './motion';
 import { Stack } from './stack';
+import { whenIdle } from './when-idle';
 
 const loaded = createStore<MotionLibraries | null>(() => null);
 
 function load(): void {
+  if (loaded.getState()) return;
   import('./motion-libraries').then(
     // A module runs when it is first used. The copy runs them now, and not as she opens Progress.
     (libraries) => loaded.setState({ ...libraries }),
@@ -16,11 +18,7 @@ function load(): void {
 
 /** Fetches the libraries once the first screen is up, so that no later screen waits for them or needs the network. */
 export function MotionRoot({ children }: { children: ReactNode }): ReactNode {
-  useEffect(() => {
-    // Safari has no idle callback.
-    if ('requestIdleCallback' in window) requestIdleCallback(load);
-    else load();
-  }, []);
+  useEffect(() => whenIdle(load), []);
   return <Stack grow>{children}</Stack>;
 }
 
