@@ -1,6 +1,7 @@
 import { EMPTY_CHECKSUM, toggled } from '@coach/core/records/checksum';
-import { changedEntries, schemaAt, withEntries, type Entries } from '@coach/core/records/entries';
+import { changedEntries, withEntries, type Entries } from '@coach/core/records/entries';
 import { NO_RECORDS, RECORDS_VERSION, type Records } from '@coach/core/records/records';
+import { schemaAt } from '@coach/core/records/schemas';
 import type { Page } from '@playwright/test';
 
 /** MMKV's prefix for the store's keys in localStorage. */

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { checkRecords } from '@coach/core/catalogue-file/check';
 import { isRecord, parseRecords, placeOf } from '@coach/core/catalogue-file/json';
-import { movesFileSchema } from '@coach/core/catalogue/move';
+import { movesFileSchema } from '@coach/core/catalogue/schemas';
 import type { Video } from '@coach/core/catalogue/video';
 import { writeWhole } from './write-whole';
 

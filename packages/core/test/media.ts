@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { catalogueDataSchema, openCatalogue, type Catalogue } from '../src/catalogue/catalogue';
+import { openCatalogue, type Catalogue } from '../src/catalogue/catalogue';
+import { catalogueDataSchema } from '../src/catalogue/schemas';
 
 export const MEDIA_DIR = process.env.MEDIA_DIR ?? join(import.meta.dirname, '../../../media');
 

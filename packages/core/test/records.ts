@@ -1,6 +1,7 @@
 import { addDays, type CalendarDate } from '../src/calendar/date';
 import type { PlanDay, Schedule } from '../src/plan/plan';
-import { traineeSchema, type Profile } from '../src/profile/profile';
+import type { Profile } from '../src/profile/profile';
+import { traineeSchema } from '../src/profile/schemas';
 import { changedEntries, withEntries } from '../src/records/entries';
 import type { WorkoutLog } from '../src/records/log';
 import { NO_RECORDS, type Records } from '../src/records/records';

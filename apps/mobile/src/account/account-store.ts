@@ -1,16 +1,8 @@
-import { credentialsSchema } from '@coach/core/account/sign-in';
 import { API_ERRORS } from '@coach/core/api-error';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { AuthService, Vault } from '@/services/account';
 import { ServerError } from '@/services/server-error';
-
-const storedSchema = z.object({
-  account: credentialsSchema.extend({ email: z.string() }).nullable(),
-  /** A live session in which she has a seat, until her workout begins there or she leaves. */
-  lobbyId: z.string().optional(),
-});
-type Stored = z.infer<typeof storedSchema>;
+import { storedSchema, type Stored } from './stored-account';
 
 const SIGNED_OUT: Stored = { account: null, lobbyId: undefined };
 
@@ -31,7 +23,8 @@ export interface AccountState extends Stored {
 
 function readVault(vault: Vault): Stored {
   try {
-    return storedSchema.parse(JSON.parse(vault.read() ?? 'null'));
+    const secret = vault.read();
+    return secret === null ? SIGNED_OUT : storedSchema.parse(JSON.parse(secret));
   } catch {
     // A secret that cannot be read costs her one sign-in.
     return SIGNED_OUT;

@@ -1,7 +1,8 @@
 import { displayNameSchema } from '@coach/core/account/display-name';
 import type { Level } from '@coach/core/catalogue/terms';
 import { parseAge } from '@coach/core/profile/age';
-import { AGE, traineeSchema, type Goal, type Profile, type Trainee } from '@coach/core/profile/profile';
+import { AGE, type Goal, type Profile, type Trainee } from '@coach/core/profile/profile';
+import { traineeSchema } from '@coach/core/profile/schemas';
 import { useState } from 'react';
 
 interface Draft {

@@ -1,9 +1,11 @@
+import { schemaAt } from '@coach/core/records/schemas';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/services/services';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
+import { whenIdle } from '@/ui/when-idle';
 import { openRecordStore } from './record-store';
 import { StoreNotice } from './store-notice';
 import { RecordStoreContext } from './use-records';
@@ -13,6 +15,8 @@ export function RecordsProvider({ children }: { children: ReactNode }): ReactNod
   const [store] = useState(() => openRecordStore(storage));
   const isFromNewerApp = useStore(store.state, (state) => state.isFromNewerApp);
   useEffect(() => storage.onOutsideWrite?.(store.catchUp), [storage, store]);
+  // A launch needs no schema. They load on first use, which should not be the tap that saves something.
+  useEffect(() => whenIdle(() => schemaAt('profile')), []);
 
   if (isFromNewerApp) return <UpdateNeeded />;
   return (

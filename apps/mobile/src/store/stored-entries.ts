@@ -1,6 +1,8 @@
 import { EMPTY_CHECKSUM, toggled } from '@coach/core/records/checksum';
-import { schemaAt, type Entries } from '@coach/core/records/entries';
+import type { Entries } from '@coach/core/records/entries';
+import { nameAt } from '@coach/core/records/kinds';
 import { RECORDS_VERSION } from '@coach/core/records/records';
+import { schemaAt } from '@coach/core/records/schemas';
 import type { KeyValueStorage } from '@/services/data';
 import { newId } from './new-id';
 import { writeAll, type Write } from './write-all';
@@ -40,7 +42,7 @@ export class StoredEntries {
     const news: Write[] = [];
     this.seenRevision = this.storage.read(REVISION);
     for (const key of new Set([...this.seen.keys(), ...this.storage.keys()])) {
-      const text = schemaAt(key) && this.storage.read(key);
+      const text = nameAt(key) && this.storage.read(key);
       if (text !== this.seen.get(key)) news.push([key, text]);
     }
     return this.see(news, this.checksumAfter(news));

@@ -1,4 +1,4 @@
-import { catalogueDataSchema } from '@coach/core/catalogue/catalogue';
+import { catalogueDataSchema } from '@coach/core/catalogue/schemas';
 import compress from '@fastify/compress';
 import type { FastifyPluginAsync } from 'fastify';
 import { FAILURES } from '../errors';

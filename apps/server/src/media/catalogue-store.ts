@@ -3,7 +3,7 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { checkCatalogueFile } from '@coach/core/catalogue-file/check';
 import { openCatalogue, type Catalogue } from '@coach/core/catalogue/catalogue';
-import { movesFileSchema } from '@coach/core/catalogue/move';
+import { movesFileSchema } from '@coach/core/catalogue/schemas';
 import type { FastifyBaseLogger } from 'fastify';
 import { ApiError } from '../errors';
 import { oneAtATime } from '../one-at-a-time';

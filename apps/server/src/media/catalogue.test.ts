@@ -1,4 +1,4 @@
-import { catalogueDataSchema } from '@coach/core/catalogue/catalogue';
+import { catalogueDataSchema } from '@coach/core/catalogue/schemas';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { call } from '../../test/client';
 import { FILM, FILM_BYTES } from '../../test/media-store';

@@ -1,6 +1,7 @@
 import { planFaults } from '@coach/core/plan/judge';
-import { scheduleSchema, type Schedule } from '@coach/core/plan/plan';
+import type { Schedule } from '@coach/core/plan/plan';
 import { planRequest } from '@coach/core/plan/request';
+import { scheduleSchema } from '@coach/core/plan/schemas';
 import { searchPlan } from '@coach/core/plan/search';
 import { templatePlan } from '@coach/core/plan/template';
 import { shippedCatalogue } from '@coach/core/test/media';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { planFaults } from '@coach/core/plan/judge';
-import { scheduleSchema } from '@coach/core/plan/plan';
 import { planRequestSchema } from '@coach/core/plan/request';
+import { scheduleSchema } from '@coach/core/plan/schemas';
 import { searchPlan } from '@coach/core/plan/search';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';

@@ -1,7 +1,8 @@
 /** `renders.json`: what has been rendered, and from what. It is saved after each move, so a run can resume. */
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { clipPath, clipsOfMove, moveSchema, stillPath } from '@coach/core/catalogue/move';
+import { clipPath, clipsOfMove, stillPath } from '@coach/core/catalogue/move';
+import { moveSchema } from '@coach/core/catalogue/schemas';
 import { z } from 'zod';
 import { writeWhole } from '../write-whole';
 

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { clipPath, clipsOfMove, FPS, movesFileSchema, stillPath } from '@coach/core/catalogue/move';
+import { clipPath, clipsOfMove, FPS, stillPath } from '@coach/core/catalogue/move';
+import { movesFileSchema } from '@coach/core/catalogue/schemas';
 import { MEDIA_DIR } from '@coach/core/test/media';
 import { describe, expect, it } from 'vitest';
 import { selectIds } from '../moves/load';

@@ -1,7 +1,8 @@
 /** Turns the ledger, the table and each move's words into `moves.json`. */
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { clipPath, movesFileSchema, type MovesFile } from '@coach/core/catalogue/move';
+import { clipPath, type MovesFile } from '@coach/core/catalogue/move';
+import { movesFileSchema } from '@coach/core/catalogue/schemas';
 import { loadMove, REST_IDS } from '../moves/load';
 import { readMoveTable } from '../moves/table';
 import { inspectClip } from './inspect';

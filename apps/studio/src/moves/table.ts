@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { moveFactsSchema, type MoveFacts } from '@coach/core/catalogue/move';
+import type { MoveFacts } from '@coach/core/catalogue/move';
+import { moveFactsSchema } from '@coach/core/catalogue/schemas';
 import { LIMITS, type Limit } from '@coach/core/profile/fit';
 import Papa from 'papaparse';
 import { z } from 'zod';

@@ -1,8 +1,5 @@
-import { z } from 'zod';
-
 /** A day on her wall calendar, as YYYY-MM-DD. It has no time zone, and two of them compare as text. */
-export const calendarDateSchema = z.iso.date();
-export type CalendarDate = z.infer<typeof calendarDateSchema>;
+export type CalendarDate = string;
 
 export const DAYS_IN_WEEK = 7;
 const MS_IN_DAY = 86_400_000;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { videoSchema, type Video } from '../catalogue/video';
+import { videoSchema } from '../catalogue/schemas';
+import type { Video } from '../catalogue/video';
 import { isRecord, parseRecords, placeOf } from './json';
 import { mediaUrlFinder } from './media-url';
 import { tidyRecord } from './tidy';

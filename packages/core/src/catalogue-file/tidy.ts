@@ -1,4 +1,4 @@
-import { videoSchema } from '../catalogue/video';
+import { videoSchema } from '../catalogue/schemas';
 import { plainWords } from '../catalogue/words';
 import { isRecord, lettersOf } from './json';
 

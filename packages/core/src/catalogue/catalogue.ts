@@ -1,9 +1,9 @@
-import { z } from 'zod';
-import { movesFileSchema, type Move } from './move';
-import { videoSchema, type Video } from './video';
+import type { z } from 'zod';
+import type { Move } from './move';
+import type { catalogueDataSchema } from './schemas';
+import type { Video } from './video';
 
 /** The answer to `GET /v1/catalogue`. */
-export const catalogueDataSchema = movesFileSchema.extend({ videos: z.array(videoSchema).min(1) });
 export type CatalogueData = z.infer<typeof catalogueDataSchema>;
 
 export interface Catalogue extends CatalogueData {

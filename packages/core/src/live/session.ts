@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { displayNameSchema } from '../account/display-name';
-import { videoSchema } from '../catalogue/video';
+import { videoSchema } from '../catalogue/schemas';
 
 export const ROLES = ['host', 'guest'] as const;
 export type Role = (typeof ROLES)[number];

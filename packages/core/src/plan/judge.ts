@@ -3,13 +3,14 @@ import { DAYS_IN_WEEK, weekdayOf } from '../calendar/date';
 import type { Catalogue } from '../catalogue/catalogue';
 import { STANDARD_FIT } from '../profile/fit';
 import { buildSchedule, type Stamp } from './build';
-import { PLAN_DAYS, planDaySchema, planSchema, type PlanDay, type Schedule } from './plan';
+import { PLAN_DAYS, type PlanDay, type Schedule } from './plan';
 import type { PlanRequest } from './request';
 import { plannersBrief } from './rules/brief';
 import { lineupOf, weekAt } from './rules/candidate';
 import { faultOf, type Fault } from './rules/fault';
 import { faultsOf } from './rules/hard-rules';
 import { scoreOf } from './rules/soft-rules';
+import { planDaySchema, planSchema } from './schemas';
 
 function dayFaults({ videoId, week, date }: PlanDay, request: PlanRequest): Fault[] {
   if (!videoId) return [];

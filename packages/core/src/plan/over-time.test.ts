@@ -7,7 +7,7 @@ import { addDays } from '../calendar/date';
 import { capsOf } from './caps';
 import { faultsIn } from './edits';
 import { openWeek } from './pace';
-import { scheduleSchema } from './plan';
+import { scheduleSchema } from './schemas';
 
 const RUNS = { numRuns: 40 };
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { calendarDateSchema, type CalendarDate } from '../calendar/date';
+import type { CalendarDate } from '../calendar/date';
 import type { Catalogue } from '../catalogue/catalogue';
-import { levelSchema } from '../catalogue/terms';
-import { traineeSchema, type Trainee } from '../profile/profile';
+import { LEVELS } from '../catalogue/terms';
+import type { Trainee } from '../profile/profile';
+import { traineeSchema } from '../profile/schemas';
 
 const MOST_VIDEOS = 20_000;
 /** A plan that began later would run into five-digit years. */
@@ -15,11 +16,11 @@ function weekdaysAgree({ weekdays, daysPerWeek }: Trainee): boolean {
 /** The body of `POST /v1/plans`, which answers with a Schedule. */
 export const planRequestSchema = traineeSchema
   .extend({
-    startDate: calendarDateSchema.refine((date) => date <= LAST_START, 'Too far in the future'),
+    startDate: z.iso.date().refine((date) => date <= LAST_START, 'Too far in the future'),
     /** How many plans from that date she has already turned down. Each gives the search another seed. */
     redraws: z.int().positive().optional(),
     videos: z
-      .array(z.object({ id: z.string().min(1), level: levelSchema }))
+      .array(z.object({ id: z.string().min(1), level: z.enum(LEVELS) }))
       .min(1)
       .max(MOST_VIDEOS),
   })

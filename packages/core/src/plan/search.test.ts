@@ -7,9 +7,10 @@ import { anyTrainee } from '../../test/trainees';
 import { meanOf } from '../numbers';
 import type { Trainee } from '../profile/profile';
 import { planFaults, planScore } from './judge';
-import { scheduleSchema, WEEKS, type Schedule } from './plan';
+import { WEEKS, type Schedule } from './plan';
 import { planRequest } from './request';
 import { lineupOf } from './rules/candidate';
+import { scheduleSchema } from './schemas';
 import { searchPlan } from './search';
 import { templatePlan } from './template';
 

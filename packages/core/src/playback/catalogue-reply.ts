@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { catalogueDataSchema, openCatalogue, type Catalogue } from '../catalogue/catalogue';
-import { videoSchema, type Video } from '../catalogue/video';
+import { openCatalogue, type Catalogue } from '../catalogue/catalogue';
+import { catalogueDataSchema, videoSchema } from '../catalogue/schemas';
+import type { Video } from '../catalogue/video';
 
 const outlineSchema = catalogueDataSchema.extend({ videos: z.array(z.unknown()).min(1) });
 

@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+import type { fitSchema } from './schemas';
 
 /** What she may lack. Floor and wall are assumed, and a mat is optional. */
 export const EQUIPMENT = ['chair', 'dumbbells', 'band'] as const;
-export const equipmentSchema = z.enum(EQUIPMENT);
-export type Equipment = z.infer<typeof equipmentSchema>;
+export type Equipment = (typeof EQUIPMENT)[number];
 
 export const LIMITS = [
   'no_jumping',
@@ -14,11 +14,9 @@ export const LIMITS = [
   'pregnant',
   'postpartum',
 ] as const;
-export const limitSchema = z.enum(LIMITS);
-export type Limit = z.infer<typeof limitSchema>;
+export type Limit = (typeof LIMITS)[number];
 
 /** Her answers to "Make it fit". They never leave her phone, so they are no part of the Profile. */
-export const fitSchema = z.object({ equipment: z.array(equipmentSchema), limits: z.array(limitSchema) });
 export type Fit = z.infer<typeof fitSchema>;
 
 /** The fit that changes no workout. */

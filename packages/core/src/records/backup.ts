@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { LISTS, SINGLES } from './kinds';
 import { RECORDS_VERSION, type Records } from './records';
+import { SCHEMAS } from './schemas';
 
 const FORMAT = 'coach-backup';
 /** A workout every day for fifty years, with its plans, comes to about half of this. */
@@ -12,14 +12,14 @@ const backupSchema = envelopeSchema.extend({
   version: z.literal(RECORDS_VERSION),
   createdAt: z.iso.datetime(),
   records: z.object({
-    profile: SINGLES.profile,
-    fit: SINGLES.fit,
-    preferences: SINGLES.preferences,
-    checkpoint: SINGLES.checkpoint.nullable(),
-    plans: z.array(LISTS.plans.schema),
-    logs: z.array(LISTS.logs.schema),
-    favourites: z.array(LISTS.favourites.schema),
-    reminders: z.array(LISTS.reminders.schema),
+    profile: SCHEMAS.profile,
+    fit: SCHEMAS.fit,
+    preferences: SCHEMAS.preferences,
+    checkpoint: SCHEMAS.checkpoint.nullable(),
+    plans: z.array(SCHEMAS.plans),
+    logs: z.array(SCHEMAS.logs),
+    favourites: z.array(SCHEMAS.favourites),
+    reminders: z.array(SCHEMAS.reminders),
   }),
 });
 export type Backup = z.infer<typeof backupSchema>;

@@ -1,5 +1,4 @@
-import type { z } from 'zod';
-import { LIST_NAMES, LISTS, SINGLE_NAMES, SINGLES, type ListKind, type ListName } from './kinds';
+import { LIST_NAMES, LISTS, SINGLE_NAMES, type ListKind, type ListName } from './kinds';
 import { NO_RECORDS, type Records } from './records';
 
 /**
@@ -9,18 +8,6 @@ import { NO_RECORDS, type Records } from './records';
 export type Entries = Map<string, unknown>;
 
 const kindOf = (name: ListName): ListKind<unknown> => LISTS[name];
-
-/** By the part of a key that comes before the id. */
-const SCHEMAS = new Map<string, z.ZodType>([
-  ...Object.entries(SINGLES),
-  ...LIST_NAMES.map((name) => [`${name}/`, LISTS[name].schema] as const),
-]);
-
-/** The schema of the record at `key`, unless the key holds something else. */
-export function schemaAt(key: string): z.ZodType | undefined {
-  const slash = key.indexOf('/');
-  return SCHEMAS.get(slash < 0 ? key : key.slice(0, slash + 1));
-}
 
 /** The entries that `changes` touches. Records are immutable, so identity says what is new. */
 export function changedEntries(records: Records, changes: Partial<Records>): Entries {
@@ -40,7 +27,7 @@ export function changedEntries(records: Records, changes: Partial<Records>): Ent
   return entries;
 }
 
-/** Applies entries that have passed `schemaAt`. What they leave alone keeps its identity. */
+/** Applies entries that have passed their schemas. What they leave alone keeps its identity. */
 export function withEntries(records: Records, entries: Entries): Records {
   const next: Record<keyof Records, unknown> = { ...records };
   for (const name of LIST_NAMES) next[name] = listWithEntries(name, records[name], entries);

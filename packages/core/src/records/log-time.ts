@@ -1,4 +1,5 @@
-import { calendarDateSchema, type CalendarDate } from '../calendar/date';
+import { z } from 'zod';
+import type { CalendarDate } from '../calendar/date';
 import { parseTypedNumber } from '../typed-number';
 import type { WorkoutLog } from './log';
 
@@ -25,8 +26,7 @@ export function minutesOf({ durationSec }: { durationSec: number }): number {
 }
 
 function dateProblem(date: string, today: CalendarDate): string | undefined {
-  if (!calendarDateSchema.safeParse(date).success || date < EARLIEST_DATE)
-    return 'Check the date and its year.';
+  if (!z.iso.date().safeParse(date).success || date < EARLIEST_DATE) return 'Check the date and its year.';
   return date > today ? 'Choose today or an earlier day.' : undefined;
 }
 

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { calendarDateSchema } from '../calendar/date';
 import { weightSchema, type Weight } from './weight';
 
 export const EFFORT = { min: 1, max: 10 } as const;
@@ -13,7 +12,7 @@ export const workoutLogSchema = z.object({
   liveSessionId: z.string().optional(),
   startedAt: z.iso.datetime(),
   /** The date where she was when she started. It does not follow her across time zones. */
-  date: calendarDateSchema,
+  date: z.iso.date(),
   durationSec: z.int().nonnegative(),
   completed: z.boolean(),
   effort: z.int().min(EFFORT.min).max(EFFORT.max),

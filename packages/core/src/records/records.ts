@@ -4,7 +4,7 @@ import type { Profile } from '../profile/profile';
 import type { Checkpoint } from './checkpoint';
 import type { Favourite } from './favourite';
 import type { WorkoutLog } from './log';
-import { preferencesSchema, type Preferences } from './preferences';
+import type { Preferences } from './preferences';
 import type { Reminder } from './reminder';
 
 /** The version of the store and of a backup. Raise it when an older app would misread a record. */
@@ -29,7 +29,7 @@ export interface Records {
 export const NO_RECORDS: Records = {
   profile: null,
   fit: { equipment: [], limits: [] },
-  preferences: preferencesSchema.parse({}),
+  preferences: { voiceMuted: false, remindersOn: false },
   checkpoint: null,
   plans: [],
   logs: [],
