@@ -12,14 +12,17 @@ interface RenderOptions {
   report: (line: string) => void;
 }
 
-/** The ledger without moves that have left the table or lost a file. */
-function intactLedger(mediaDir: string): Ledger {
+/** The ledger without moves that have left the table. */
+function currentLedger(mediaDir: string): Ledger {
   const known = selectIds([]);
-  const intact = [...readLedger(mediaDir)].filter(
-    ([id, recording]) =>
-      known.includes(id) && filesOf(recording).every((file) => existsSync(join(mediaDir, file))),
-  );
-  return new Map(intact);
+  return new Map([...readLedger(mediaDir)].filter(([id]) => known.includes(id)));
+}
+
+/** What the store cannot be published without, whichever moves were asked for: every rest, and every lost file. */
+function neededIds(mediaDir: string, ledger: Ledger): string[] {
+  const isLost = (file: string): boolean => !existsSync(join(mediaDir, file));
+  const damaged = [...ledger].filter(([, recording]) => filesOf(recording).some(isLost)).map(([id]) => id);
+  return [...Object.values(REST_IDS).filter((id) => !ledger.has(id)), ...damaged];
 }
 
 export async function staleIds(ids: string[], ledger: Ledger): Promise<string[]> {
@@ -29,9 +32,8 @@ export async function staleIds(ids: string[], ledger: Ledger): Promise<string[]>
 
 /** Brings the media store up to date with these moves. A move that fails keeps the clips that it had. */
 export async function renderMoves(ids: string[], { mediaDir, jobs, report }: RenderOptions): Promise<void> {
-  const ledger = intactLedger(mediaDir);
-  const missingRests = Object.values(REST_IDS).filter((id) => !ledger.has(id) && !ids.includes(id));
-  const stale = await staleIds([...missingRests, ...ids], ledger);
+  const ledger = currentLedger(mediaDir);
+  const stale = [...new Set([...neededIds(mediaDir, ledger), ...(await staleIds(ids, ledger))])];
   report(`${stale.length} to render`);
 
   const failed: string[] = [];
@@ -47,7 +49,7 @@ export async function renderMoves(ids: string[], { mediaDir, jobs, report }: Ren
     }
   });
 
-  if (Object.values(REST_IDS).every((id) => ledger.has(id))) {
+  if (neededIds(mediaDir, ledger).length === 0) {
     writeLedger(mediaDir, ledger);
     await publish(mediaDir, ledger);
   }

@@ -75,7 +75,7 @@ describe('rendering', () => {
     expect(largestDifference(STAGE, decode(stillPath(still)))).toBeLessThanOrEqual(1);
   });
 
-  it('publishes a move, clears away orphans and does not render it twice', async () => {
+  it('publishes a move, clears away orphans, and renders it again only if it loses a file', async () => {
     copyRests();
     const orphan = join(mediaDir, 'clips/orphan.mp4');
     writeFileSync(orphan, '');
@@ -86,6 +86,10 @@ describe('rendering', () => {
     expect(existsSync(join(mediaDir, clipPath(moves[0].take.loop)))).toBe(true);
     expect(existsSync(orphan)).toBe(false);
     expect(await render('high_knee_run')).toEqual(['0 to render']);
+
+    rmSync(join(mediaDir, clipPath(moves[0].take.loop)));
+    expect(await render(REST_IDS.standing)).toEqual(['1 to render', '[1/1] high_knee_run']);
+    expect(readFileSync(join(mediaDir, 'moves.json'), 'utf8')).toContain(moves[0].take.loop.md5);
   });
 
   it('refuses a move that fails its checks', async () => {

@@ -40,6 +40,11 @@ test.each([
   ]);
 });
 
+test('a table with mixed line ends keeps every row', () => {
+  const [header, row] = TABLE.split('\n');
+  expect(parseMoveTable(`${header}\r\n${row}\n${row}\r\n${row}\r\n`)).toHaveLength(3);
+});
+
 test.each(['x', 'TRUE', '1.0', ''])('an exclusion written as "%s" is refused, not dropped', (cell) => {
   expect(() => parseMoveTable(tableOf({ ...JACK, excl_pregnancy: cell }))).toThrow(
     `move "jumping_jack":\nexcl_pregnancy is "${cell}": write 0 or 1`,

@@ -46,7 +46,7 @@ function factsOf(row: Row): MoveFacts {
 }
 
 export function parseMoveTable(text: string): MoveFacts[] {
-  const { data: rows } = Papa.parse<Row>(text, {
+  const { data: rows } = Papa.parse<Row>(text.replace(/\r\n?/g, '\n'), {
     header: true,
     skipEmptyLines: 'greedy',
     transformHeader: (name) => name.trim().toLowerCase(),
