@@ -2,7 +2,7 @@ import { clamp, sumOf } from '../numbers';
 import { remembered } from '../remembered';
 import { blocksOf, isMain, mainMoves, type Block } from '../workout/blocks';
 import { slotSec, slotsOf } from '../workout/slots';
-import type { MoveFacts, Pattern } from './move';
+import type { MoveFacts } from './move';
 import { levelRank, type Category, type Level } from './terms';
 import type { Video } from './video';
 import { plainWords } from './words';
@@ -19,7 +19,6 @@ export interface Traits {
   /** The sets and reps that an animated strength workout plays at a factor of 1.0. */
   baseline?: { sets: number; reps: number };
   mainMoveIds: string[];
-  patterns: Pattern[];
   balance: boolean;
   pelvicFloor: boolean;
   /** How hard a minute of the main part is, from 1 to 10. It ranks workouts and measures nothing. */
@@ -62,7 +61,6 @@ function scriptedTraits({ category }: Video, blocks: Block[]): Traits {
     cardioStyle: category === 'cardio' ? style : undefined,
     baseline: sets?.reps ? { sets: sets.rounds, reps: sets.reps } : undefined,
     mainMoveIds: moves.map((move) => move.id),
-    patterns: [...new Set(moves.map((move) => move.pattern))],
     balance: moves.some((move) => move.balance),
     pelvicFloor: blocks.some((block) => block.steps.some((step) => step.move.pattern === 'pelvic_floor')),
     effort: meanEffort(blocks),
@@ -79,7 +77,6 @@ function filmedTraits(video: Video): Traits {
     highImpact: tags.has('high impact'),
     cardioStyle: video.category === 'cardio' ? style : undefined,
     mainMoveIds: [],
-    patterns: [],
     balance: tags.has('balance'),
     pelvicFloor: tags.has('pelvic floor'),
     effort: effortOf(video, tags.has('high impact')),

@@ -108,4 +108,10 @@ describe('the next plan', () => {
     expect(isOutgrown(planOf(her), { ...her.profile, age: 60 })).toBe(true);
     expect(isOutgrown(planOf(her), { ...her.profile, goal: 'endurance' })).toBe(true);
   });
+
+  test.each([18, 60, 75])('is suggested when she turns %i, where the rules change', (age) => {
+    const plan = planOf(new Diary());
+    const madeAYearAgo = { ...plan, trainee: { ...plan.trainee, age: age - 1 } };
+    expect(isOutgrown(madeAYearAgo, { ...plan.trainee, age })).toBe(true);
+  });
 });

@@ -90,6 +90,9 @@ export function withOfferAccepted(
 /** Whether her profile now asks for another plan. A birthday matters only where the rules change with it. */
 export function isOutgrown(plan: Plan, profile: Trainee): boolean {
   const answersOf = (trainee: Trainee): string =>
-    JSON.stringify({ ...traineeOf(trainee), age: [trainee.age >= AGE.adult, trainee.age >= AGE.senior] });
+    JSON.stringify({
+      ...traineeOf(trainee),
+      age: [AGE.adult, AGE.senior, AGE.seated].filter((age) => trainee.age >= age),
+    });
   return plan.status === 'active' && answersOf(plan.trainee) !== answersOf(profile);
 }

@@ -1,7 +1,7 @@
 import { parseTypedNumber } from '../typed-number';
 import { AGE } from './profile';
 
-export type TypedAge = { age: number; problem?: undefined } | { age?: undefined; problem: string };
+type TypedAge = { age: number; problem?: undefined } | { age?: undefined; problem: string };
 
 export function parseAge(typed: string): TypedAge {
   const number = parseTypedNumber(typed);

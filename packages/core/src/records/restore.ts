@@ -2,7 +2,7 @@ import type { WorkoutLog } from './log';
 import { mergedPlans } from './merged-plans';
 import type { Records } from './records';
 
-export interface Restored {
+interface Restored {
   records: Records;
   /** Whether her profile, plan and settings come from the backup, or stay as they are here. */
   backupLeads: boolean;

@@ -6,7 +6,6 @@ import { capsOf } from '../caps';
 import type { Candidate } from './candidate';
 
 const WEIGHTS = ['dumbbells', 'band'];
-const SEATED_FROM_AGE = 75;
 
 const hasTag = ({ video }: Candidate, tag: string): boolean =>
   video.tags.some((each) => each.toLowerCase() === tag);
@@ -36,7 +35,7 @@ function shortOfHalf(workouts: Candidate[], test: (workout: Candidate) => boolea
 export function daysShortOfHerSeries(week: Candidate[], { age }: Trainee, fit: Fit): number {
   const { cause } = capsOf(fit);
   const toLift = includesWeights(fit.equipment) ? week.filter(({ category }) => category === 'strength') : [];
-  const toSit = age >= SEATED_FROM_AGE && fit.equipment.includes('chair') ? week : [];
+  const toSit = age >= AGE.seated && fit.equipment.includes('chair') ? week : [];
   return (
     shortOfHalf(toLift, ({ video }) => includesWeights(video.equipment)) +
     shortOfHalf(toSit, (workout) => hasTag(workout, 'seated')) +
