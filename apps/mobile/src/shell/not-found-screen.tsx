@@ -11,7 +11,7 @@ export function NotFoundScreen(): ReactNode {
         icon={Compass}
         title="There’s nothing at this address"
         message="The link may be old or mistyped."
-        action={{ label: 'Go to Today', onPress: () => router.replace('/') }}
+        action={{ label: 'Go to Today', onPress: () => router.dismissTo('/') }}
       />
     </Screen>
   );

@@ -126,6 +126,16 @@ test('joining leaves no second copy of the app behind the session', async () => 
   expect(held).toEqual({ inboxes: 1, screenLocks: 0 });
 });
 
+test('nor does the way back from a link that leads nowhere', async () => {
+  const { held } = await launchGuest();
+  act(() => router.navigate('/nowhere'));
+  await pass(100);
+  await press('Go to Today');
+  await pass(100);
+  expect(screen).toHavePathname('/');
+  expect([router.canGoBack(), held.inboxes]).toEqual([false, 1]);
+});
+
 test('back from a long call, she carries on from her place until she hears where the host is', async () => {
   const { hostPlays } = await launchGuest();
   await openLink('K7M25V');
