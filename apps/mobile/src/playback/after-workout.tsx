@@ -42,7 +42,7 @@ export function AfterWorkout({ checkpoint, video, durationSec, onResume }: Props
   const isUnderHalf = playedUnderHalf(checkpoint, durationSec);
   const form = useLogForm({ completed: !isUnderHalf, playedUnderHalf: isUnderHalf });
   const [countsForDay, setCountsForDay] = useState<boolean>();
-  const [isLeaving, setIsLeaving] = useState(false);
+  const [askingTo, setAskingTo] = useState<'leave' | 'resume'>();
 
   const title = video?.title ?? 'Workout';
   const match = dayFor(checkpoint.videoId, checkpoint.date, checkpoint.planDayId);
@@ -59,19 +59,20 @@ export function AfterWorkout({ checkpoint, video, durationSec, onResume }: Props
 
   function discard(): void {
     change((records) => (records.checkpoint?.id === checkpoint.id ? { checkpoint: null } : {}));
-    setIsLeaving(false);
+    setAskingTo(undefined);
     router.dismissTo('/');
   }
 
-  const leave = form.isDirty || isWorthKeeping(checkpoint) ? () => setIsLeaving(true) : discard;
-  useHardwareBack(onResume && !form.isDirty ? onResume : leave);
+  const leave = form.isDirty || isWorthKeeping(checkpoint) ? () => setAskingTo('leave') : discard;
+  const resume = onResume && form.isDirty ? () => setAskingTo('resume') : onResume;
+  useHardwareBack(resume ?? leave);
   useBrowserGuard(form.isDirty, leave);
 
   return (
     <AfterWorkoutLayout
       heading={`${isUnderHalf ? 'Every bit counts' : 'Nicely done'}${name ? `, ${name}` : ''}`}
       summary={`${title} · ${formatMinutes(checkpoint.playedSec)}`}
-      onResume={onResume}
+      onResume={resume}
       onLeave={leave}
       footer={
         <>
@@ -96,14 +97,23 @@ export function AfterWorkout({ checkpoint, video, durationSec, onResume }: Props
       }
     >
       <LogFields form={form} />
-      {isLeaving && (
+      {askingTo === 'leave' && (
         <ConfirmSheet
           title="Leave without saving?"
           message="This workout won’t be in your history."
           confirmLabel="Discard workout"
           danger
           onConfirm={discard}
-          onClose={() => setIsLeaving(false)}
+          onClose={() => setAskingTo(undefined)}
+        />
+      )}
+      {askingTo === 'resume' && onResume && (
+        <ConfirmSheet
+          title="Carry on with your workout?"
+          message="What you’ve entered here won’t be kept. I’ll ask again at the end."
+          confirmLabel="Carry on"
+          onConfirm={onResume}
+          onClose={() => setAskingTo(undefined)}
         />
       )}
     </AfterWorkoutLayout>
