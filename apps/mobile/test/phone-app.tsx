@@ -1,22 +1,13 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
-import { httpAuthService } from '@/adapters/auth-service';
+import { backendServices } from '@/adapters/backend-services';
 import { deviceServices } from '@/adapters/device-services';
-import { socketLiveChannel } from '@/adapters/live-channel';
-import { httpLiveSessions } from '@/adapters/live-sessions';
-import { httpPlanGenerator } from '@/adapters/plan-generator';
 import { ServicesContext, type Services } from '@/services/services';
 import { SERVER } from './phone-network';
 
 /** A new install, with every adapter that a release has. */
 export function installApp(): Services {
-  return {
-    ...deviceServices(SERVER),
-    planGenerator: httpPlanGenerator(SERVER),
-    auth: httpAuthService(SERVER),
-    liveSessions: httpLiveSessions(SERVER),
-    liveChannel: socketLiveChannel(SERVER),
-  };
+  return { ...deviceServices(SERVER), ...backendServices(SERVER) };
 }
 
 export const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));

@@ -1,8 +1,8 @@
 import { openCatalogue, type CatalogueData } from '@coach/core/catalogue/catalogue';
 import { readCatalogueReply } from '@coach/core/playback/catalogue-reply';
+import { withDeadline } from '@/services/deadline';
 import type { MediaServices } from '@/services/media';
 import { catalogueStore } from './catalogue';
-import { withDeadline } from './deadline';
 
 export const CACHE_PATH = 'catalogue/v1.json';
 const DEADLINE_MS = 30_000;

@@ -1,6 +1,6 @@
 import type { Download } from '@coach/core/playback/download-order';
+import { withDeadline } from '@/services/deadline';
 import type { FileRange, MediaServices } from '@/services/media';
-import { withDeadline } from './deadline';
 import { downloadStore, noteHeld, removeFiles } from './downloads';
 
 const PART_BYTES = 2_000_000;

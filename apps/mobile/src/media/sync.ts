@@ -1,8 +1,8 @@
 import { filmOf, filmsOf, inBatches, type Download } from '@coach/core/playback/download-order';
+import { withDeadline } from '@/services/deadline';
 import { BadDownloadError, type MediaServices } from '@/services/media';
 import { getCatalogue, getCatalogueOrigin } from './catalogue';
 import { CACHE_PATH, openCachedCatalogue, updateCatalogue } from './catalogue-updates';
-import { withDeadline } from './deadline';
 import {
   downloadStore,
   noteHeld,

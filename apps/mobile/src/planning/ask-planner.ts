@@ -2,7 +2,7 @@ import type { Catalogue } from '@coach/core/catalogue/catalogue';
 import { planInAnswer } from '@coach/core/plan/judge';
 import type { Schedule } from '@coach/core/plan/plan';
 import type { PlanRequest } from '@coach/core/plan/request';
-import { withDeadline } from '@/media/deadline';
+import { withDeadline } from '@/services/deadline';
 import type { PlanGenerator } from '@/services/plan-generator';
 import { newStamp } from './stamp';
 

@@ -37,6 +37,3 @@ export function targetsLabel({ targetSets, targetReps }: PlanDay): string | unde
     ? `${plural(targetSets, 'set')} of ${targetReps}`.replaceAll(' ', '\u00a0')
     : undefined;
 }
-
-/** "30 min · Intermediate", from whichever facts there are. */
-export const factsLine = (facts: (string | undefined)[]): string => facts.filter(Boolean).join(' · ');

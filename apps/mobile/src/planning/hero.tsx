@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COVER_RATIO, VideoStill } from '@/media/stills';
 import { CategoryBadge } from '@/ui/badge';
+import { factsLine } from '@/ui/format';
 import { useLayout } from '@/ui/layout';
 import { Inline, Stack } from '@/ui/stack';
 import { Stage } from '@/ui/stage';
@@ -12,7 +13,6 @@ import { Surface } from '@/ui/surface';
 import { Text } from '@/ui/text';
 import { RADIUS } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { factsLine } from './day-look';
 
 interface Props {
   /** The small line at the top of the stage. */

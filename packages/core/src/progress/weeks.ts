@@ -1,7 +1,7 @@
 import { addDays, DAYS_IN_WEEK, daysBetween, weekdayOf, type CalendarDate } from '../calendar/date';
+import { minutesOf } from '../calendar/minutes';
 import { clamp, meanOf, sumOf } from '../numbers';
 import type { WorkoutLog } from '../records/log';
-import { minutesOf } from '../records/log-time';
 
 export interface Week {
   start: CalendarDate;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../calendar/date';
+import { minutesOf } from '../calendar/minutes';
 import { parseTypedNumber } from '../typed-number';
 import type { WorkoutLog } from './log';
 
@@ -18,11 +19,6 @@ export interface TimeDraft {
 export interface ReadTime {
   time?: LogTime;
   problems: { date?: string; minutes?: string };
-}
-
-/** Anything that lasted at all is at least a minute. */
-export function minutesOf({ durationSec }: { durationSec: number }): number {
-  return durationSec > 0 ? Math.max(1, Math.round(durationSec / 60)) : 0;
 }
 
 function dateProblem(date: string, today: CalendarDate): string | undefined {

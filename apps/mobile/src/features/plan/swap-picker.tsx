@@ -5,15 +5,11 @@ import { isBarred } from '@coach/core/plan/refit';
 import { suggestionsFor } from '@coach/core/plan/suggestions';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactNode } from 'react';
-import { VideoThumbnail } from '@/media/video-thumbnail';
-import { factsLine } from '@/planning/day-look';
+import { VideoRow } from '@/media/video-row';
 import { useFitting } from '@/planning/use-fitting';
 import { CATEGORY_LOOK } from '@/ui/category';
 import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
-import { formatMinutes } from '@/ui/format';
-import { LEVEL_LABEL } from '@/ui/labels';
-import { Row } from '@/ui/row';
 import { Divided } from '@/ui/row-group';
 import { Inline } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -75,17 +71,7 @@ export function SwapPicker({ schedule, day, onPick }: Props): ReactNode {
       </Text>
       <Divided>
         {videos.slice(0, MOST_SHOWN).map((video) => (
-          <Row
-            key={video.id}
-            title={video.title}
-            detail={factsLine([
-              CATEGORY_LOOK[video.category].label,
-              formatMinutes(video.durationSec),
-              LEVEL_LABEL[video.level],
-            ])}
-            leading={<VideoThumbnail video={video} />}
-            onPress={() => onPick(video.id)}
-          />
+          <VideoRow key={video.id} video={video} onPress={() => onPick(video.id)} />
         ))}
       </Divided>
     </>

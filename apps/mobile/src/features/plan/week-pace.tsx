@@ -1,9 +1,9 @@
 import { levelOfWeek, openWeek, tenthsOfWeek } from '@coach/core/plan/pace';
 import type { Plan } from '@coach/core/plan/plan';
 import type { ReactNode } from 'react';
-import { factsLine } from '@/planning/day-look';
 import { ReasonNote } from '@/planning/reason-note';
 import { useRecords } from '@/store/use-records';
+import { factsLine } from '@/ui/format';
 import { LEVEL_LABEL } from '@/ui/labels';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';

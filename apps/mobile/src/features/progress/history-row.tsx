@@ -5,8 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useVideo } from '@/media/catalogue';
 import { VideoThumbnail } from '@/media/video-thumbnail';
-import { factsLine } from '@/planning/day-look';
-import { formatMinutes } from '@/ui/format';
+import { factsLine, formatMinutes } from '@/ui/format';
 import { Row } from '@/ui/row';
 
 export const HISTORY_ROW_HEIGHT = 72;

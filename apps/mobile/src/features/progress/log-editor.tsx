@@ -1,6 +1,7 @@
 import { longDate } from '@coach/core/calendar/format';
+import { minutesOf } from '@coach/core/calendar/minutes';
 import type { LogAnswer, WorkoutLog } from '@coach/core/records/log';
-import { assumedStart, minutesOf } from '@coach/core/records/log-time';
+import { assumedStart } from '@coach/core/records/log-time';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';

@@ -1,7 +1,8 @@
 import { addDays } from '@coach/core/calendar/date';
+import { minutesOf } from '@coach/core/calendar/minutes';
 import type { Video } from '@coach/core/catalogue/video';
 import type { LogAnswer } from '@coach/core/records/log';
-import { assumedStart, minutesOf } from '@coach/core/records/log-time';
+import { assumedStart } from '@coach/core/records/log-time';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LogFields } from '@/logging/log-fields';

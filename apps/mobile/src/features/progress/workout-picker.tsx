@@ -5,13 +5,10 @@ import { likelyWorkouts } from '@coach/core/progress/likely-workouts';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useCatalogue } from '@/media/catalogue';
-import { VideoThumbnail } from '@/media/video-thumbnail';
+import { VideoRow } from '@/media/video-row';
 import { useRecordStore } from '@/store/use-records';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
-import { formatMinutes } from '@/ui/format';
-import { LEVEL_LABEL } from '@/ui/labels';
-import { Row, type RowProps } from '@/ui/row';
 import { Stack } from '@/ui/stack';
 
 const MOST_SHOWN = 8;
@@ -56,16 +53,5 @@ export function WorkoutPicker({ date, value, onChange }: Props): ReactNode {
         ))}
       </Stack>
     </Stack>
-  );
-}
-
-function VideoRow({ video, ...row }: { video: Video } & Partial<RowProps>): ReactNode {
-  return (
-    <Row
-      title={video.title}
-      detail={`${formatMinutes(video.durationSec)} · ${LEVEL_LABEL[video.level]}`}
-      leading={<VideoThumbnail video={video} />}
-      {...row}
-    />
   );
 }

@@ -1,5 +1,5 @@
+import { minutesOf } from '@coach/core/calendar/minutes';
 import type { WorkoutLog } from '@coach/core/records/log';
-import { minutesOf } from '@coach/core/records/log-time';
 import { unparse } from 'papaparse';
 
 /** Without this mark Excel reads the file in a legacy code page, and mangles accents. */

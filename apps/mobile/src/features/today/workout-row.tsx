@@ -1,9 +1,9 @@
 import type { Plan, PlanDay } from '@coach/core/plan/plan';
 import type { ReactNode } from 'react';
 import { VideoThumbnail } from '@/media/video-thumbnail';
-import { factsLine } from '@/planning/day-look';
 import { openDay } from '@/planning/routes';
 import { useDayWorkout } from '@/planning/use-day-workout';
+import { factsLine } from '@/ui/format';
 import { Row } from '@/ui/row';
 
 /** Another day's workout, leading to its page. */

@@ -3,14 +3,10 @@ import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { VideoRow } from '@/media/video-row';
 import { VideoThumbnail } from '@/media/video-thumbnail';
-import { factsLine } from '@/planning/day-look';
-import { CATEGORY_LOOK } from '@/ui/category';
-import { formatMinutes } from '@/ui/format';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
-import { LEVEL_LABEL } from '@/ui/labels';
-import { Row } from '@/ui/row';
 import { Inline } from '@/ui/stack';
 import { Swipeable } from '@/ui/swipeable';
 import { Text } from '@/ui/text';
@@ -50,14 +46,10 @@ export function FavouriteRow({ video, lengthSec }: { video: Video; lengthSec: nu
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={removeWithUndo}
     >
-      <Row
+      <VideoRow
         role="link"
-        title={video.title}
-        detail={factsLine([
-          CATEGORY_LOOK[video.category].label,
-          formatMinutes(lengthSec),
-          LEVEL_LABEL[video.level],
-        ])}
+        video={video}
+        lengthSec={lengthSec}
         leading={<VideoThumbnail video={video} size={64} />}
         action={
           <IconButton

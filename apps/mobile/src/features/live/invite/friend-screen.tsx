@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { OnlineButton } from '@/account/online-button';
 import { useVideo } from '@/media/catalogue';
 import { useVideoRoute, videoRoute } from '@/media/video-routes';
+import { VideoRow } from '@/media/video-row';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Surface } from '@/ui/surface';
 import { Text } from '@/ui/text';
-import { WorkoutRow } from '../workout-row';
 import { OpenInvite } from './invite-banner';
 import { PartnerList } from './partner-list';
 
@@ -44,7 +44,7 @@ function HostCard(): ReactNode {
       </Text>
       {video ? (
         <>
-          <WorkoutRow video={video} />
+          <VideoRow video={video} />
           <OnlineButton
             icon={Send}
             label="Invite a friend"

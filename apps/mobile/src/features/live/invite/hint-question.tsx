@@ -2,11 +2,11 @@ import type { Video } from '@coach/core/catalogue/video';
 import { neutralTwinOf, type Hint } from '@coach/core/live/discretion';
 import type { ReactNode } from 'react';
 import { useCatalogue } from '@/media/catalogue';
+import { VideoRow } from '@/media/video-row';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Surface } from '@/ui/surface';
 import { Text } from '@/ui/text';
-import { WorkoutRow } from '../workout-row';
 
 const MADE_FOR: Record<Hint, string> = {
   pregnant: 'pregnancy',
@@ -38,7 +38,7 @@ export function HintQuestion({ video, hint, onChoose }: Props): ReactNode {
             This one says nothing about you. I’ll still swap moves to suit your answers in “Make it fit”, and
             only you will see that.
           </Text>
-          <WorkoutRow video={twin} />
+          <VideoRow video={twin} />
           <Button label="Host this one instead" onPress={() => onChoose(twin)} />
         </Surface>
       )}

@@ -4,6 +4,7 @@ import UserMinus from 'lucide-react-native/icons/user-round-minus';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/account/use-account';
+import { VideoRow } from '@/media/video-row';
 import { useKeepAwake } from '@/playback/use-keep-awake';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
@@ -18,7 +19,6 @@ import { LinkNote } from '../link-note';
 import { RemoveGuestSheet } from '../remove-guest-sheet';
 import type { Seat } from '../seat';
 import { Waiting } from '../waiting';
-import { WorkoutRow } from '../workout-row';
 import { InviteCard } from './invite-card';
 import { InvitePartners } from './invite-partners';
 import { MovesDownload } from './moves-download';
@@ -69,7 +69,7 @@ export function Lobby({ seat: { client, sessionId, role, video }, ready }: Props
       footer={hosting ? <StartButton client={client} ready={ready} /> : undefined}
     >
       <LinkNote client={client} />
-      <WorkoutRow video={video} />
+      <VideoRow video={video} />
       <FitNotes video={video} />
       {!ready && <MovesDownload />}
       {hosting && session && <InviteCard session={session} clock={client.clock} />}
