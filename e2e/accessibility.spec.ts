@@ -62,6 +62,14 @@ test('accessible, with nothing clipped: Onboarding', async ({ page }) => {
   await inspect('onboarding-failure', buttonWith(page, 'Retry'));
 });
 
+test('accessible, with nothing clipped: a first launch by invite, and one that fails', async ({ page }) => {
+  await page.goto('/join/K7M25V');
+  await inspect('onboarding-invited', heading(page, 'Hello'));
+  await page.addInitScript(() => Reflect.deleteProperty(Storage.prototype, 'getItem'));
+  await page.reload();
+  await inspect('trouble-app', heading(page, 'Something went wrong'));
+});
+
 test('accessible, with nothing clipped: Today', async ({ page }) => {
   await setNotificationPermission(page, 'granted');
   await open(page, '/', REMINDED);
@@ -242,5 +250,6 @@ test.describe(() => {
     await press(page, 'End workout');
     await page.getByRole('radio', { name: '7 Hard' }).click();
     await inspect('player-after', buttonWith(page, 'Save workout'));
+    await inspectSheet(page, 'player-carry-on', 'Back to workout');
   });
 });

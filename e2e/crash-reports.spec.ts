@@ -26,7 +26,7 @@ test('with a DSN the app opens, and a failing screen is reported with nothing of
     fit: { equipment: [], limits: ['pregnant'] },
   });
   await page.goto('/library');
-  const search = page.getByRole('searchbox').or(page.getByRole('textbox'));
+  const search = page.getByRole('searchbox');
   await search.focus();
 
   const sent = page.waitForRequest('**/api/1/envelope/**');

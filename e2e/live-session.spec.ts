@@ -1,5 +1,5 @@
 import { cut } from '@coach/core/cut/cut';
-import { downloadOrder } from '@coach/core/playback/download-order';
+import { downloadOrder } from '@coach/core/downloads/download-order';
 import { movesOf } from '@coach/core/playback/moment';
 import { sketchedPlan } from '@coach/core/test/records';
 import { PHONE } from './support/browser';

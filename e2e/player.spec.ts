@@ -131,6 +131,15 @@ test('a keyboard works the Player, and the coach speaks until she is muted', asy
   await expect(page.getByRole('radio', { name: 'Stopped early' })).toBeChecked();
   await press(page, 'Back to workout');
   await expectPlaying(page);
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('radio', { name: /^7/ }).click();
+  await press(page, 'Back to workout');
+  await press(page, 'Cancel');
+  await expect(page.getByRole('radio', { name: /^7/ }), 'her answer outlasts the question').toBeChecked();
+  await press(page, 'Back to workout');
+  await press(page, 'Carry on');
+  await expectPlaying(page);
 });
 
 test('a failed load offers Retry, and an early Start shows the download', async ({ page }) => {

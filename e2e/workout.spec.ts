@@ -1,5 +1,5 @@
 import type { Catalogue } from '@coach/core/catalogue/catalogue';
-import { downloadOrder } from '@coach/core/playback/download-order';
+import { downloadOrder } from '@coach/core/downloads/download-order';
 import { shippedCatalogue } from '@coach/core/test/media';
 import { aSchedule } from '@coach/core/test/plans';
 import { aProfile } from '@coach/core/test/records';

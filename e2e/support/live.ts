@@ -7,8 +7,6 @@ import { button, press } from './controls';
 import { DOWNLOAD_MS, expectPlaying, videoTime } from './player';
 import { seedRecords } from './records';
 
-export { press };
-
 /** Gives her a profile, as if she had been through Onboarding. */
 export function becomeTrainee(page: Page, displayName: string, more: Partial<Records> = {}): Promise<void> {
   return seedRecords(page, { profile: aProfile({ displayName }), ...more });

@@ -1,4 +1,4 @@
-import { isWebPage, SNIFF_BYTES } from '@coach/core/playback/web-page';
+import { isWebPage, SNIFF_BYTES } from '@coach/core/downloads/web-page';
 import { stitchParts } from '@coach/core/stitch/stitch-parts';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { BadDownloadError, StorageFullError, type MediaFiles } from '@/services/media';

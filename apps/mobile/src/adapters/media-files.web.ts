@@ -1,4 +1,4 @@
-import { isWebPage, SNIFF_BYTES } from '@coach/core/playback/web-page';
+import { isWebPage, SNIFF_BYTES } from '@coach/core/downloads/web-page';
 import { md5 as md5Of } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { clear, createStore, delMany, get, keys, set } from 'idb-keyval';

@@ -1,5 +1,5 @@
 import { openCatalogue, type CatalogueData } from '@coach/core/catalogue/catalogue';
-import { readCatalogueReply } from '@coach/core/playback/catalogue-reply';
+import { readCatalogueReply } from '@coach/core/downloads/catalogue-reply';
 import { withDeadline } from '@/services/deadline';
 import type { MediaServices } from '@/services/media';
 import { catalogueStore } from './catalogue';

@@ -1,5 +1,5 @@
 import type { Catalogue } from '@coach/core/catalogue/catalogue';
-import { downloadedShare, downloadOrder, type Download } from '@coach/core/playback/download-order';
+import { downloadedShare, downloadOrder, type Download } from '@coach/core/downloads/download-order';
 import { remembered } from '@coach/core/remembered';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';

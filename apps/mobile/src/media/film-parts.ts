@@ -1,4 +1,4 @@
-import type { Download } from '@coach/core/playback/download-order';
+import type { Download } from '@coach/core/downloads/download-order';
 import { withDeadline } from '@/services/deadline';
 import type { FileRange, MediaServices } from '@/services/media';
 import { downloadStore, noteHeld, removeFiles } from './downloads';

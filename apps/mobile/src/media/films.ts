@@ -1,5 +1,5 @@
 import type { Video } from '@coach/core/catalogue/video';
-import { filmOf, type Download } from '@coach/core/playback/download-order';
+import { filmOf, type Download } from '@coach/core/downloads/download-order';
 import { createStore, useStore } from 'zustand';
 import type { MediaServices } from '@/services/media';
 import { useServices } from '@/services/services';

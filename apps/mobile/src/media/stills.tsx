@@ -1,7 +1,7 @@
 import { stillPath, type Move } from '@coach/core/catalogue/move';
 import { isWorkout, type Video } from '@coach/core/catalogue/video';
 import type { Swap } from '@coach/core/cut/timeline';
-import { thumbnailOf } from '@coach/core/playback/download-order';
+import { thumbnailOf } from '@coach/core/downloads/download-order';
 import { Image, type ImageStyle } from 'expo-image';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import type { ReactNode } from 'react';

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { clipPath } from '@coach/core/catalogue/move';
 import type { Timeline } from '@coach/core/cut/timeline';
-import { downloadOrder, filmOf, thumbnailOf } from '@coach/core/playback/download-order';
+import { downloadOrder, filmOf, thumbnailOf } from '@coach/core/downloads/download-order';
 import { stitchParts } from '@coach/core/stitch/stitch-parts';
 import { File, Paths } from 'expo-file-system';
 import { mediaServices } from '@/adapters/media-services';

@@ -1,4 +1,4 @@
-import { filmOf, filmsOf, inBatches, type Download } from '@coach/core/playback/download-order';
+import { filmOf, filmsOf, inBatches, type Download } from '@coach/core/downloads/download-order';
 import { withDeadline } from '@/services/deadline';
 import { BadDownloadError, type MediaServices } from '@/services/media';
 import { getCatalogue, getCatalogueOrigin } from './catalogue';

@@ -1,7 +1,7 @@
 import { isWorkout, type Video } from '@coach/core/catalogue/video';
 import { hasClipsOf } from '@coach/core/cut/clips';
 import { cut } from '@coach/core/cut/cut';
-import { downloadedShare, filmOf } from '@coach/core/playback/download-order';
+import { downloadedShare, filmOf } from '@coach/core/downloads/download-order';
 import type { Fit } from '@coach/core/profile/fit';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';

@@ -2,7 +2,7 @@ import { clipPath } from '@coach/core/catalogue/move';
 import type { Video } from '@coach/core/catalogue/video';
 import { clipsOf } from '@coach/core/cut/clips';
 import type { Timeline } from '@coach/core/cut/timeline';
-import { filmOf } from '@coach/core/playback/download-order';
+import { filmOf } from '@coach/core/downloads/download-order';
 import { useEffect, useMemo, useState } from 'react';
 import {
   downloadStore,

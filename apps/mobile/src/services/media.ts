@@ -1,5 +1,5 @@
 import type { Timeline } from '@coach/core/cut/timeline';
-import type { Download } from '@coach/core/playback/download-order';
+import type { Download } from '@coach/core/downloads/download-order';
 
 interface CatalogueCopy {
   json: string;
