@@ -33,7 +33,7 @@ export async function enterRoom(url: string, account: Credentials, sessionId: st
   return openSocket(url, roomPath(sessionId), ticket);
 }
 
-export interface Pair {
+interface Pair {
   id: string;
   code: string;
   hana: Credentials;

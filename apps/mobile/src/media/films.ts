@@ -55,7 +55,7 @@ async function remove(services: MediaServices, path: string): Promise<void> {
   await removeFiles(services, [path, ...partsOf(path)]);
 }
 
-export interface FilmDownload extends FilmStatus {
+interface FilmDownload extends FilmStatus {
   download: () => void;
   /** Also cancels a download under way. */
   remove: () => void;

@@ -10,7 +10,7 @@ import { newStamp } from './stamp';
 const DEADLINE_MS = 20_000;
 const TRIES = 2;
 
-export type PlannerProblem = 'unreachable' | 'slow' | 'invalid';
+type PlannerProblem = 'unreachable' | 'slow' | 'invalid';
 
 /** A checked plan, or why there is none. Her fit plays no part, so not even a retry can give it away. */
 export function askPlanner(

@@ -10,7 +10,7 @@ import { plural } from '@/ui/format';
 import type { Glyph } from '@/ui/icon';
 import type { Tone } from '@/ui/tones';
 
-export interface DayLook {
+interface DayLook {
   label: string;
   icon: Glyph;
   tone: Tone;

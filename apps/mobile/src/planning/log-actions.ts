@@ -3,7 +3,7 @@ import { dayFor, withLogDeleted, withLogSaved, type DayMatch } from '@coach/core
 import type { WorkoutLog } from '@coach/core/records/log';
 import { useRecordStore } from '@/store/use-records';
 
-export interface LogActions {
+interface LogActions {
   /** `date` is the one on which the workout started. */
   dayFor: (videoId: string, date: CalendarDate, dayId?: string) => DayMatch | undefined;
   /** Adds or corrects a log. The workout's checkpoint goes in the same write, so it is never logged twice. */

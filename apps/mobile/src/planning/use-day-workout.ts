@@ -10,7 +10,7 @@ import { formatMinutes } from '@/ui/format';
 import type { Adjustments } from './routes';
 import { useFitting } from './use-fitting';
 
-export interface DayWorkout {
+interface DayWorkout {
   title: string;
   /** Missing once the video has been withdrawn. */
   video?: Video;

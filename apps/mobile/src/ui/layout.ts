@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { TextZoomContext } from './text-zoom';
 import { WIDTH } from './tokens';
 
-export interface Layout {
+interface Layout {
   size: 'phone' | 'tablet' | 'laptop';
   width: number;
   height: number;

@@ -6,7 +6,7 @@ import { longestDemandingRun, MOST_DEMANDING_RUN } from './rules/soft-rules';
 import { weekFaults, type Load } from './rules/week-faults';
 
 /** A day's part in the week, before a workout is chosen for it. */
-export type Slot = Load & { role: Role };
+type Slot = Load & { role: Role };
 
 const F: Slot = {
   role: 'full_body',
