@@ -26,13 +26,30 @@ const ROOMY = {
 };
 const DISPLAYS: Record<string, Display> = TOUR_PICTURES ? { ...TIGHT, ...ROOMY } : TIGHT;
 
-const twoFrames = () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+/**
+ * Resolves after two real frames in a row in which the page has not changed. A test's fake clock would answer
+ * `requestAnimationFrame` before the browser had told the app of its new size, so an observer marks the frames.
+ */
+async function settled(): Promise<void> {
+  const MOST_FRAMES = 30;
+  let stillFrames = 0;
+  const changes = new MutationObserver(() => (stillFrames = 0));
+  changes.observe(document.body, { subtree: true, childList: true, attributes: true });
+  for (let frames = 0; stillFrames < 2 && frames < MOST_FRAMES; frames++) {
+    await new Promise((resolve) => {
+      const frame = new IntersectionObserver(() => resolve(frame.disconnect()));
+      frame.observe(document.body);
+    });
+    stillFrames++;
+  }
+  changes.disconnect();
+}
 
 export async function showOn(page: Page, { fontSize = 16, ...viewport }: Display): Promise<void> {
   const browser = await page.context().newCDPSession(page);
   await browser.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
   await page.setViewportSize(viewport);
-  await page.evaluate(twoFrames);
+  await page.evaluate(settled);
 }
 
 async function axeFaults(page: Page, options: axe.RunOptions = {}): Promise<string[]> {
@@ -57,10 +74,10 @@ export async function inspect(name: string, landmark: Locator): Promise<void> {
 
   await landmark.first().waitFor();
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.evaluate(twoFrames);
+  await page.evaluate(settled);
   await note('dark', await axeFaults(page, { runOnly: ['color-contrast'] }));
   await page.emulateMedia({ colorScheme: 'light' });
-  await page.evaluate(twoFrames);
+  await page.evaluate(settled);
   await note('light', [...(await axeFaults(page)), ...(await page.evaluate(layoutFaults))]);
 
   for (const [display, size] of Object.entries(DISPLAYS)) {
