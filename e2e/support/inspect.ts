@@ -62,6 +62,14 @@ async function axeFaults(page: Page, options: axe.RunOptions = {}): Promise<stri
   }, options);
 }
 
+/** A chart or a list hears of its new width through a timer, so a fault counts only if it is still there later. */
+async function lastingLayoutFaults(page: Page): Promise<string[]> {
+  if ((await page.evaluate(layoutFaults)).length === 0) return [];
+  await page.waitForTimeout(1000);
+  await page.evaluate(settled);
+  return page.evaluate(layoutFaults);
+}
+
 /** Checks the screen that `landmark` appears on: with axe in light and dark, and its layout on each display. */
 export async function inspect(name: string, landmark: Locator): Promise<void> {
   const page = landmark.page();
@@ -78,11 +86,11 @@ export async function inspect(name: string, landmark: Locator): Promise<void> {
   await note('dark', await axeFaults(page, { runOnly: ['color-contrast'] }));
   await page.emulateMedia({ colorScheme: 'light' });
   await page.evaluate(settled);
-  await note('light', [...(await axeFaults(page)), ...(await page.evaluate(layoutFaults))]);
+  await note('light', [...(await axeFaults(page)), ...(await lastingLayoutFaults(page))]);
 
   for (const [display, size] of Object.entries(DISPLAYS)) {
     await showOn(page, size);
-    await note(display, await page.evaluate(layoutFaults));
+    await note(display, await lastingLayoutFaults(page));
   }
   await showOn(page, PHONE.viewport);
   expect.soft([...faults], name).toEqual([]);
